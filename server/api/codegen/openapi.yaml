@@ -1,0 +1,7 @@
+package: api
+output: api/openapi.gen.go
+generate: { models: true, gin-server: true, strict-server: true }
+compatibility: { always-prefix-enum-values: true }
+output-options:
+  skip-prune: true
+  name-normalizer: ToCamelCaseWithInitialisms

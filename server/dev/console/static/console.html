@@ -1,0 +1,44 @@
+<!doctype html>
+<html lang="en">
+  <meta charset="utf-8" />
+  <meta name="viewport" content="width=device-width, initial-scale=1" />
+  <title>Sila dev console</title>
+  <link rel="stylesheet" href="/static/page.css" />
+  <script type="module" src="/static/console.js"></script>
+  <main>
+    <h1>Sila dev console</h1>
+    <div class="columns">
+      <div class="stack">
+        <section class="card">
+          <h2>Test data</h2>
+          <pre id="instructions"></pre>
+        </section>
+        <section class="card">
+          <h2>Simulators</h2>
+          <div id="modes" class="stack"></div>
+        </section>
+        <form class="card" action="/control/vouchers">
+          <h2>New voucher</h2>
+          <div class="row">
+            <label>Value in fils <input name="amountFils" type="number" value="5000" /></label>
+            <button>Create</button>
+          </div>
+          <output class="muted"></output>
+        </form>
+        <form class="card" action="/control/subscriptions">
+          <h2>New unlinked number</h2>
+          <div class="row">
+            <label>Plan code <input name="planCode" value="lamma_5" /></label>
+            <label>Balance in fils <input name="balanceFils" type="number" value="2000" /></label>
+            <button>Create</button>
+          </div>
+          <output class="muted"></output>
+        </form>
+      </div>
+      <section class="card">
+        <h2>SMS and mail</h2>
+        <div id="messages" class="stack"></div>
+      </section>
+    </div>
+  </main>
+</html>

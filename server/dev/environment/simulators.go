@@ -1,0 +1,120 @@
+package environment
+
+import (
+	"errors"
+	"fmt"
+	"net"
+	"net/http"
+	"path/filepath"
+	"strconv"
+	"time"
+
+	"github.com/emersion/go-smtp"
+	"github.com/gin-gonic/gin"
+
+	"sila/server/dev/simulator"
+	"sila/server/dev/simulator/gateway"
+	"sila/server/dev/simulator/messaging"
+)
+
+const developmentSecret = "development-secret-never-use-in-production"
+
+// Simulators are the outside systems, served on one HTTP listener and one SMTP listener.
+type Simulators struct {
+	Inbox   *messaging.Inbox
+	SMS     *messaging.Kannel
+	Mail    *messaging.SMTPBackend
+	Gateway *gateway.Simulator
+
+	// Switches names the mode switch of each simulator for the console.
+	Switches map[string]*simulator.ModeSwitch
+	// Settings are the environment variables that point a server at the simulators.
+	Settings map[string]string
+	// Engine takes further routes until Serve is called.
+	Engine *gin.Engine
+	// PublicURL is the address of Engine for a browser or a phone.
+	PublicURL string
+
+	httpListener, smtpListener net.Listener
+	httpServer                 *http.Server
+}
+
+// NewSimulators opens the listeners. Callbacks go to apiURL.
+func NewSimulators(options Options, apiURL string, now func() time.Time) (*Simulators, error) {
+	httpListener, err := options.listen(options.SimulatorPort)
+	if err != nil {
+		return nil, err
+	}
+	smtpListener, err := net.Listen("tcp", "127.0.0.1:0")
+	if err != nil {
+		return nil, err
+	}
+	chargeRecords, err := simulator.OpenStore[gateway.Record](filepath.Join(options.StateDirectory, "charges.jsonl"))
+	if err != nil {
+		return nil, err
+	}
+	s := &Simulators{
+		Inbox:        &messaging.Inbox{},
+		Engine:       gin.New(),
+		PublicURL:    options.getPublicURL(httpListener),
+		httpListener: httpListener,
+		smtpListener: smtpListener,
+	}
+	s.httpServer = &http.Server{Handler: s.Engine, ReadHeaderTimeout: time.Minute}
+	s.SMS = &messaging.Kannel{Inbox: s.Inbox}
+	s.Mail = &messaging.SMTPBackend{Inbox: s.Inbox}
+	s.Gateway = &gateway.Simulator{
+		Records:       chargeRecords,
+		Now:           now,
+		PublicURL:     s.PublicURL + "/gateway",
+		WebhookURL:    apiURL + "/webhooks/card-gateway",
+		WebhookSecret: developmentSecret,
+	}
+	s.Engine.GET("/cgi-bin/sendsms", s.SMS.ReceiveSMS)
+	s.Gateway.RegisterRoutes(s.Engine.Group("/gateway"))
+
+	s.Switches = map[string]*simulator.ModeSwitch{
+		"cards": &s.Gateway.ModeSwitch,
+		"mail":  &s.Mail.ModeSwitch,
+		"sms":   &s.SMS.ModeSwitch,
+	}
+	loopbackURL := getLoopbackURL(httpListener)
+	s.Settings = map[string]string{
+		"BCRYPT_COST":                 "4",
+		"CARD_GATEWAY_API_KEY":        developmentSecret,
+		"CARD_GATEWAY_URL":            loopbackURL + "/gateway",
+		"CARD_GATEWAY_WEBHOOK_SECRET": developmentSecret,
+		"HASH_SECRET":                 developmentSecret,
+		"KANNEL_PASSWORD":             developmentSecret,
+		"KANNEL_URL":                  loopbackURL + "/cgi-bin/sendsms",
+		"KANNEL_USERNAME":             "sila",
+		"MAIL_FROM":                   "Sila <no-reply@sila.example>",
+		"SESSION_SECRET":              developmentSecret,
+		"SHOP_URL":                    s.PublicURL + "/shop/",
+		"SMTP_HOST":                   "127.0.0.1",
+		"SMTP_PORT":                   strconv.Itoa(getPort(smtpListener)),
+		"SMTP_REQUIRE_TLS":            "false",
+		"SUPPORT_EMAIL":               "care@sila.example",
+		"SUPPORT_PHONE":               "+96260000000",
+	}
+	return s, nil
+}
+
+// Serve starts answering on both listeners.
+func (s *Simulators) Serve() {
+	go func() { _ = s.httpServer.Serve(s.httpListener) }()
+	go func() { _ = smtp.NewServer(s.Mail).Serve(s.smtpListener) }()
+}
+
+// Close stops the listeners.
+func (s *Simulators) Close() error {
+	return errors.Join(s.httpServer.Close(), s.smtpListener.Close())
+}
+
+func getPort(listener net.Listener) int {
+	return listener.Addr().(*net.TCPAddr).Port
+}
+
+func getLoopbackURL(listener net.Listener) string {
+	return fmt.Sprintf("http://127.0.0.1:%d", getPort(listener))
+}

@@ -1,0 +1,108 @@
+// Package config reads typed settings from environment variables.
+package config
+
+import (
+	"fmt"
+	"time"
+
+	"github.com/caarlos0/env/v11"
+
+	"sila/server/internal/secret"
+)
+
+const minSecretLength = 32
+
+// Database holds the settings that every command needs.
+type Database struct {
+	URL            string `env:"DATABASE_URL,notEmpty"`
+	MaxConnections int32  `env:"DATABASE_MAX_CONNECTIONS" envDefault:"20"`
+}
+
+// Config holds the settings of `sila serve` and `sila worker`.
+type Config struct {
+	Database       Database
+	RedisURL       string     `env:"REDIS_URL,notEmpty"`
+	HTTPAddress    string     `env:"HTTP_ADDRESS" envDefault:":8080"`
+	TrustedProxies []string   `env:"TRUSTED_PROXIES"`
+	AllowedOrigins []string   `env:"CORS_ALLOWED_ORIGINS"`
+	SessionSecret  secret.Key `env:"SESSION_SECRET,notEmpty"`
+	HashSecret     secret.Key `env:"HASH_SECRET,notEmpty"`
+	BcryptCost     int        `env:"BCRYPT_COST" envDefault:"12"`
+	App            App
+	Mail           Mail
+	SMS            SMS
+	CardGateway    CardGateway
+	Limits         Limits
+	Worker         Worker
+}
+
+// App holds the settings that the server passes on to the app.
+type App struct {
+	ShopURL        string `env:"SHOP_URL,notEmpty"`
+	SupportPhone   string `env:"SUPPORT_PHONE,notEmpty"`
+	SupportEmail   string `env:"SUPPORT_EMAIL,notEmpty"`
+	MinimumVersion string `env:"MINIMUM_APP_VERSION" envDefault:"1.0.0"`
+}
+
+// Mail holds the SMTP settings.
+type Mail struct {
+	Host       string `env:"SMTP_HOST,notEmpty"`
+	Port       int    `env:"SMTP_PORT" envDefault:"587"`
+	Username   string `env:"SMTP_USERNAME"`
+	Password   string `env:"SMTP_PASSWORD"`
+	RequireTLS bool   `env:"SMTP_REQUIRE_TLS" envDefault:"true"`
+	From       string `env:"MAIL_FROM,notEmpty"`
+}
+
+// SMS holds the settings of Kannel's sendsms interface.
+type SMS struct {
+	URL      string `env:"KANNEL_URL,notEmpty"`
+	Username string `env:"KANNEL_USERNAME,notEmpty"`
+	Password string `env:"KANNEL_PASSWORD,notEmpty"`
+	Sender   string `env:"SMS_SENDER" envDefault:"Sila"`
+}
+
+// CardGateway holds the settings of the card gateway.
+type CardGateway struct {
+	URL            string        `env:"CARD_GATEWAY_URL,notEmpty"`
+	APIKey         string        `env:"CARD_GATEWAY_API_KEY,notEmpty"`
+	WebhookSecret  secret.Key    `env:"CARD_GATEWAY_WEBHOOK_SECRET,notEmpty"`
+	ReturnURL      string        `env:"CARD_RETURN_URL" envDefault:"sila://card-return"`
+	RequestTimeout time.Duration `env:"CARD_GATEWAY_TIMEOUT" envDefault:"8s"`
+	PendingTimeout time.Duration `env:"CARD_PENDING_TIMEOUT" envDefault:"15m"`
+}
+
+// Limits holds the request limits.
+type Limits struct {
+	SignInFailuresPer15Minutes int `env:"LIMIT_SIGN_IN_FAILURES_PER_15_MINUTES" envDefault:"10"`
+	EmailCodesPerHour          int `env:"LIMIT_EMAIL_CODES_PER_HOUR" envDefault:"5"`
+	LinkRequestsPerHour        int `env:"LIMIT_LINK_REQUESTS_PER_HOUR" envDefault:"20"`
+	QuotesPerMinute            int `env:"LIMIT_QUOTES_PER_MINUTE" envDefault:"60"`
+	PaymentsPerMinute          int `env:"LIMIT_PAYMENTS_PER_MINUTE" envDefault:"30"`
+	AnonymousPerIPPerMinute    int `env:"LIMIT_ANONYMOUS_PER_IP_PER_MINUTE" envDefault:"600"`
+}
+
+// Worker holds the settings of the outbox relay and its handlers.
+type Worker struct {
+	Concurrency int           `env:"WORKER_CONCURRENCY" envDefault:"16"`
+	OutboxLease time.Duration `env:"OUTBOX_LEASE" envDefault:"30s"`
+}
+
+// Parse reads the settings from environment and rejects a missing value or a short secret.
+func Parse(environment map[string]string) (Config, error) {
+	settings, err := env.ParseAsWithOptions[Config](env.Options{Environment: environment})
+	if err != nil {
+		return Config{}, err
+	}
+	secrets := map[string]secret.Key{
+		"SESSION_SECRET":              settings.SessionSecret,
+		"HASH_SECRET":                 settings.HashSecret,
+		"CARD_GATEWAY_WEBHOOK_SECRET": settings.CardGateway.WebhookSecret,
+	}
+	for name, value := range secrets {
+		if len(value) < minSecretLength {
+			return Config{}, fmt.Errorf("%s has %d bytes, expected at least %d", name, len(value), minSecretLength)
+		}
+	}
+	return settings, nil
+}

@@ -1,0 +1,55 @@
+// Package history reads the transactions that a user made and those on the user's lines.
+package history
+
+import (
+	"context"
+	"fmt"
+	"time"
+
+	"github.com/google/uuid"
+	"github.com/samber/lo"
+
+	"sila/server/internal/postgres"
+	"sila/server/internal/problem"
+)
+
+// Service implements the history queries.
+type Service struct {
+	DB  *postgres.Database
+	Now func() time.Time
+}
+
+// GetEntry returns one transaction that the user may see.
+func (s *Service) GetEntry(ctx context.Context, userID, transactionID uuid.UUID) (Entry, error) {
+	row, err := s.DB.GetHistoryEntry(ctx, userID, transactionID)
+	if postgres.IsNoRows(err) {
+		return Entry{}, problem.ErrNotFound
+	}
+	if err != nil {
+		return Entry{}, fmt.Errorf("get transaction %s: %w", transactionID, err)
+	}
+	return NewEntry(row.Transaction, userID, row.LineID), nil
+}
+
+// GetEntryByIdempotencyKey returns the transaction that the user created with key.
+func (s *Service) GetEntryByIdempotencyKey(ctx context.Context, userID, key uuid.UUID) (Entry, error) {
+	transaction, err := s.DB.GetTransactionByIdempotencyKey(ctx, userID, key)
+	if postgres.IsNoRows(err) {
+		return Entry{}, problem.ErrNotFound
+	}
+	if err != nil {
+		return Entry{}, fmt.Errorf("get transaction by idempotency key %s: %w", key, err)
+	}
+	return s.GetEntry(ctx, userID, transaction.ID)
+}
+
+// ListRecentEntries returns the five newest transactions across the user's lines.
+func (s *Service) ListRecentEntries(ctx context.Context, userID uuid.UUID) ([]Entry, error) {
+	rows, err := s.DB.ListRecentHistoryEntries(ctx, userID)
+	if err != nil {
+		return nil, fmt.Errorf("list recent transactions of user %s: %w", userID, err)
+	}
+	return lo.Map(rows, func(row postgres.ListRecentHistoryEntriesRow, _ int) Entry {
+		return NewEntry(row.Transaction, userID, row.LineID)
+	}), nil
+}

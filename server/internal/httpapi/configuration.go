@@ -1,0 +1,16 @@
+package httpapi
+
+import (
+	"context"
+
+	"sila/server/api"
+)
+
+func (h *Handlers) GetConfiguration(context.Context, api.GetConfigurationRequestObject) (api.GetConfigurationResponseObject, error) {
+	return api.GetConfiguration200JSONResponse{
+		ShopURL:           h.Settings.App.ShopURL,
+		SupportPhone:      h.Settings.App.SupportPhone,
+		SupportEmail:      h.Settings.App.SupportEmail,
+		MinimumAppVersion: h.Settings.App.MinimumVersion,
+	}, nil
+}

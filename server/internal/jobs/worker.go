@@ -1,0 +1,102 @@
+// Package jobs relays outbox messages through asynq and runs the periodic jobs.
+package jobs
+
+import (
+	"context"
+	"encoding/json"
+	"fmt"
+	"log/slog"
+	"sync"
+	"time"
+
+	"github.com/hibiken/asynq"
+	"github.com/redis/go-redis/v9"
+
+	"sila/server/internal/outbox"
+	"sila/server/internal/postgres"
+)
+
+const (
+	pollInterval   = 100 * time.Millisecond
+	claimBatchSize = 200
+)
+
+// PeriodicJob runs at start-up and then at each Interval on every worker replica, so it must be
+// idempotent and safe to run concurrently.
+type PeriodicJob struct {
+	Name     string
+	Interval time.Duration
+	Run      func(ctx context.Context) error
+}
+
+// Worker is the `sila worker` process.
+type Worker struct {
+	Redis        *redis.Client
+	Dispatcher   *outbox.Dispatcher
+	Concurrency  int
+	PeriodicJobs []PeriodicJob
+}
+
+// Run works until ctx is cancelled, and then waits for the running tasks.
+func (w *Worker) Run(ctx context.Context) error {
+	server := asynq.NewServerFromRedisClient(w.Redis, asynq.Config{
+		Concurrency:       w.Concurrency,
+		TaskCheckInterval: pollInterval,
+		LogLevel:          asynq.ErrorLevel,
+	})
+	if err := server.Start(asynq.HandlerFunc(w.processTask)); err != nil {
+		return fmt.Errorf("start asynq server: %w", err)
+	}
+	defer server.Shutdown()
+
+	relay := PeriodicJob{Name: "relay_outbox", Interval: pollInterval, Run: w.relayMessages}
+	var group sync.WaitGroup
+	for _, job := range append([]PeriodicJob{relay}, w.PeriodicJobs...) {
+		group.Go(func() { runPeriodically(ctx, job) })
+	}
+	group.Wait()
+	return nil
+}
+
+func (w *Worker) relayMessages(ctx context.Context) error {
+	// The deadline ends inside the lease, so that two attempts of a message do not overlap.
+	deadline := time.Now().Add(w.Dispatcher.Lease * 9 / 10)
+	messages, err := w.Dispatcher.ClaimMessages(ctx, claimBatchSize)
+	if err != nil {
+		return err
+	}
+	client := asynq.NewClientFromRedisClient(w.Redis)
+	for _, message := range messages {
+		payload, err := json.Marshal(message)
+		if err != nil {
+			return fmt.Errorf("encode outbox message %d: %w", message.ID, err)
+		}
+		task := asynq.NewTask(message.Kind, payload, asynq.MaxRetry(0), asynq.Deadline(deadline))
+		if _, err := client.EnqueueContext(ctx, task); err != nil {
+			return fmt.Errorf("enqueue outbox message %d: %w", message.ID, err)
+		}
+	}
+	return nil
+}
+
+func (w *Worker) processTask(ctx context.Context, task *asynq.Task) error {
+	var message postgres.OutboxMessage
+	if err := json.Unmarshal(task.Payload(), &message); err != nil {
+		return fmt.Errorf("decode task %s: %w", task.Type(), err)
+	}
+	return w.Dispatcher.ProcessMessage(ctx, message)
+}
+
+func runPeriodically(ctx context.Context, job PeriodicJob) {
+	ticks := time.Tick(job.Interval)
+	for {
+		if err := job.Run(ctx); err != nil && ctx.Err() == nil {
+			slog.ErrorContext(ctx, "periodic job failed", "job", job.Name, "error", err)
+		}
+		select {
+		case <-ctx.Done():
+			return
+		case <-ticks:
+		}
+	}
+}

@@ -1,0 +1,131 @@
+package payment
+
+import (
+	"bytes"
+	"context"
+	"encoding/json"
+	"errors"
+	"fmt"
+	"log/slog"
+	"time"
+
+	"github.com/google/uuid"
+	"github.com/samber/lo"
+
+	"sila/server/internal/ledger"
+	"sila/server/internal/outbox"
+	"sila/server/internal/postgres"
+	"sila/server/internal/problem"
+	"sila/server/internal/ratelimit"
+)
+
+var (
+	errIdempotencyKeyReused = problem.New(problem.Invalid, "idempotency_key_reused")
+	errQuoteChanged         = problem.New(problem.Conflict, "quote_changed")
+)
+
+// Request is a confirmed intent.
+type Request struct {
+	UserID          uuid.UUID
+	IdempotencyKey  uuid.UUID
+	Intent          Intent
+	QuotedTotalFils int64
+}
+
+// CreatePayment makes the payment once per idempotency key and returns its transaction's id.
+func (s *Service) CreatePayment(ctx context.Context, request Request) (uuid.UUID, error) {
+	// The hash is keyed because the request may contain a voucher code.
+	requestHash := s.HashSecret.Hash("request", string(lo.Must(json.Marshal(request))))
+	var transaction postgres.Transaction
+	var isNew bool
+	err := s.DB.RunInTransaction(ctx, func(tx *postgres.Tx) (err error) {
+		if _, err := tx.LockUser(ctx, request.UserID); err != nil {
+			return fmt.Errorf("lock user %s: %w", request.UserID, err)
+		}
+		transaction, err = tx.GetTransactionByIdempotencyKey(ctx, request.UserID, request.IdempotencyKey)
+		if isNew = postgres.IsNoRows(err); isNew {
+			transaction, err = s.createTransaction(ctx, tx, request, requestHash)
+		}
+		return err
+	})
+	if err != nil {
+		return uuid.Nil, err
+	}
+	if !bytes.Equal(transaction.RequestHash, requestHash) {
+		return uuid.Nil, errIdempotencyKeyReused
+	}
+	if isNew && transaction.Method == postgres.PaymentMethodCard {
+		// The payment is committed, so an error leaves it pending for the outbox to retry.
+		if err := s.SettleCardPayment(ctx, transaction.ID); err != nil && !errors.Is(err, outbox.ErrPending) {
+			slog.WarnContext(ctx, "settle card payment", "transactionId", transaction.ID, "error", err)
+		}
+	}
+	return transaction.ID, nil
+}
+
+func (s *Service) createTransaction(ctx context.Context, tx *postgres.Tx, request Request, requestHash []byte) (postgres.Transaction, error) {
+	limit := ratelimit.Limit{Name: "payment", MaxCount: s.Limits.PaymentsPerMinute, Window: time.Minute}
+	quoted, err := s.quoteIntent(ctx, tx, request.UserID, request.Intent, limit)
+	if err != nil {
+		return postgres.Transaction{}, postgres.CommitIfRefused(err)
+	}
+	if quoted.Quote.TotalFils() != request.QuotedTotalFils {
+		return postgres.Transaction{}, postgres.CommitIfRefused(errQuoteChanged)
+	}
+	journal, err := ledger.CreateJournal(ctx, tx, quoted.Party.Subscription, buildTransactionParams(request, requestHash, quoted))
+	if err != nil {
+		return postgres.Transaction{}, err
+	}
+	if quoted.Target.ID != quoted.Party.ID {
+		journal.Recipient = &quoted.Target.Subscription
+	}
+	if err := s.collectPayment(ctx, journal, request.Intent); err != nil {
+		return postgres.Transaction{}, err
+	}
+	return journal.Transaction, s.SaveTransaction(ctx, journal)
+}
+
+func (s *Service) collectPayment(ctx context.Context, journal *ledger.Journal, intent Intent) error {
+	if intent.Method == postgres.PaymentMethodCard {
+		return SettleCardPaymentJob.Enqueue(ctx, journal.Tx, journal.Transaction.ID, journal.Now.Add(firstSettlementRetryDelay))
+	}
+	journal.Transaction.FundedAt = &journal.Now
+	if err := s.Handlers[intent.Type].SettleTransaction(ctx, journal); err != nil {
+		return err
+	}
+	if intent.Method == postgres.PaymentMethodVoucher {
+		return s.redeemVoucher(ctx, journal, intent.VoucherCode)
+	}
+	return nil
+}
+
+func buildTransactionParams(request Request, requestHash []byte, quoted QuotedIntent) postgres.InsertTransactionParams {
+	quote := quoted.Quote
+	params := postgres.InsertTransactionParams{
+		UserID:               &request.UserID,
+		IdempotencyKey:       &request.IdempotencyKey,
+		RequestHash:          requestHash,
+		TargetSubscriptionID: quoted.Target.ID,
+		TargetMsisdn:         quoted.Target.Msisdn,
+		Type:                 quote.TransactionType,
+		Method:               request.Intent.Method,
+		AmountFils:           quote.AmountFils,
+		FeeFils:              quote.FeeFils,
+		InvoiceID:            quote.InvoiceID,
+		GiftType:             quote.GiftType,
+		DataMB:               quote.DataMB,
+		ServiceCode:          quote.ServiceCode,
+		ServiceAction:        quote.ServiceAction,
+		SaveCard:             request.Intent.SaveCard && quoted.SavedCard == nil,
+		CreatedAt:            quoted.Now,
+	}
+	if quote.Label != nil {
+		params.LabelEn, params.LabelAr = &quote.Label.En, &quote.Label.Ar
+	}
+	if card := quoted.SavedCard; card != nil {
+		// The token is copied so that removing the card or the account cancels no pending payment.
+		params.SavedCardID, params.GatewayToken = &card.ID, &card.GatewayToken
+		params.CardBrand, params.CardLast4 = &card.Brand, &card.Last4
+	}
+	return params
+}
