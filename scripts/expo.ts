@@ -1,0 +1,3 @@
+import { runExpo } from './expoCli';
+
+runExpo(process.argv.slice(2));

@@ -1,0 +1,15 @@
+export const recharge = {
+  title: 'شحن الرصيد',
+  pay: 'ادفع',
+  payAmount: 'ادفع {{amount}}',
+  redeem: 'اشحن بالبطاقة',
+  chooseTarget: 'لمن الشحن؟',
+  chooseNumber: 'اختر رقماً',
+  otherNumber: 'رقم آخر',
+  useNumber: 'استخدم هذا الرقم',
+  balance: 'الرصيد {{amount}}',
+  due: 'المستحق {{amount}}',
+  newBalance: 'الرصيد الجديد {{amount}}',
+  repaysDebt: 'يُسدَّد المبلغ المؤجل ({{amount}}) أولاً',
+  paysBills: 'تُسدَّد أقدم الفواتير أولاً',
+};

@@ -1,0 +1,9 @@
+export { actions } from './actions';
+export { auth } from './auth';
+export { checkout } from './checkout';
+export { common } from './common';
+export { home } from './home';
+export { lines } from './lines';
+export { recharge } from './recharge';
+export { shell } from './shell';
+export { transactions } from './transactions';
