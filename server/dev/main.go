@@ -22,10 +22,11 @@ import (
 )
 
 var (
-	apiPort      = flag.Int("port", 8080, "API port; the preview uses the next port and the console the one after")
-	databaseName = flag.String("database", "sila_dev", "database to create on the server that DATABASE_URL names")
-	lanHost      = flag.String("lan-host", "", "this machine's LAN address; serves all interfaces, for a phone")
-	shouldReset  = flag.Bool("reset", false, "discard the database and the simulators' state")
+	apiPort          = flag.Int("port", 8080, "API port; the preview uses the next port and the console the one after")
+	databaseName     = flag.String("database", "sila_dev", "database to create on the server that DATABASE_URL names")
+	lanHost          = flag.String("lan-host", "", "this machine's LAN address; serves all interfaces, for a phone")
+	previewDirectory = flag.String("preview-directory", "", "exported preview to serve on the preview's port")
+	shouldReset      = flag.Bool("reset", false, "discard the database and the simulators' state")
 )
 
 func main() {
@@ -88,6 +89,9 @@ func runServer(ctx context.Context) error {
 	group, groupCtx := errgroup.WithContext(ctx)
 	group.Go(func() error { return env.App.ServeAPI(groupCtx, env.APIListener) })
 	group.Go(func() error { return env.App.RunWorker(groupCtx) })
+	if *previewDirectory != "" {
+		group.Go(func() error { return servePreview(groupCtx, *previewDirectory, *apiPort+1) })
+	}
 	return group.Wait()
 }
 

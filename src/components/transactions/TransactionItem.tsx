@@ -1,0 +1,93 @@
+import type { ReactNode } from 'react';
+
+import type { Line, Transaction } from '@/data/api/schema';
+import { Column, Row } from '@/design-system/layout';
+import { formatMsisdn } from '@/domain/lines/msisdn';
+import { joinParts } from '@/domain/text/bidi';
+import { t } from '@/i18n';
+import { formatRecentDay } from '@/i18n/dates';
+import { AmountText } from '../AmountText';
+import { getLineName } from '../lines/lineLabels';
+import { ListItem } from '../ListItem';
+import { StatusTag } from '../StatusTag';
+import { TintedIcon } from '../TintedIcon';
+import {
+  describePaymentMethod,
+  getBalanceDirection,
+  getTransactionTitle,
+  STATUS_TONES,
+  TRANSACTION_ICONS,
+} from './transactionLabels';
+
+interface TransactionItemProps {
+  transaction: Transaction;
+  /** The user's lines. With more than one, the row names its line. */
+  lines: Line[];
+  onPress?: () => void;
+  /** A control under the amount. It is a sibling of the row's button, so both can be focused. */
+  action?: ReactNode;
+}
+
+export function TransactionItem({ transaction, lines, onPress, action }: TransactionItemProps) {
+  const { status } = transaction;
+  const { icon, tone } = TRANSACTION_ICONS[transaction.type];
+  return (
+    <Row style={{ paddingEnd: 16 }}>
+      <Column flex={1} style={{ marginEnd: -8 }}>
+        <ListItem
+          leading={<TintedIcon icon={icon} tone={status === 'failed' ? 'error' : tone} />}
+          title={getTransactionTitle(transaction)}
+          subtitle={buildSubtitle(transaction, lines)}
+          onPress={onPress}
+        />
+      </Column>
+      <Column align="flex-end" gap={2}>
+        <TransactionAmount transaction={transaction} />
+        {status !== 'succeeded' && (
+          <StatusTag tone={STATUS_TONES[status]} label={t(`transactions.statuses.${status}`)} />
+        )}
+        {action}
+      </Column>
+    </Row>
+  );
+}
+
+function TransactionAmount({ transaction }: { transaction: Transaction }) {
+  const totalFils = transaction.amountFils + transaction.feeFils;
+  if (totalFils === 0) return null;
+  if (transaction.status === 'failed') {
+    return (
+      <AmountText
+        fils={totalFils}
+        color="onSurfaceVariant"
+        style={{ textDecorationLine: 'line-through' }}
+      />
+    );
+  }
+  const direction = getBalanceDirection(transaction);
+  if (direction === 0) return <AmountText fils={totalFils} />;
+  return (
+    <AmountText
+      fils={direction * totalFils}
+      isSigned
+      color={direction > 0 ? 'primary' : 'onSurface'}
+    />
+  );
+}
+
+function buildSubtitle(transaction: Transaction, lines: Line[]): string {
+  const line = lines.find(candidate => candidate.id === transaction.lineId);
+  return joinParts(
+    formatRecentDay(transaction.createdAt),
+    line && lines.length > 1 && getLineName(line),
+    describeCounterpart(transaction),
+  );
+}
+
+function describeCounterpart(transaction: Transaction): string | undefined {
+  const { senderMsisdn, targetMsisdn, lineId, type } = transaction;
+  if (senderMsisdn) return t('transactions.fromNumber', { number: formatMsisdn(senderMsisdn) });
+  if (!lineId || type === 'gift_sent')
+    return t('transactions.toNumber', { number: formatMsisdn(targetMsisdn) });
+  return describePaymentMethod(transaction);
+}

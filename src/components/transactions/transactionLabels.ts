@@ -1,0 +1,76 @@
+import type { LucideIcon } from 'lucide-react-native';
+import Gauge from 'lucide-react-native/icons/gauge';
+import Gift from 'lucide-react-native/icons/gift';
+import Layers from 'lucide-react-native/icons/layers';
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import Undo2 from 'lucide-react-native/icons/undo-2';
+import Wallet from 'lucide-react-native/icons/wallet';
+import Zap from 'lucide-react-native/icons/zap';
+
+import type {
+  CardSummary,
+  Transaction,
+  TransactionStatus,
+  TransactionType,
+} from '@/data/api/schema';
+import type { Tone } from '@/design-system/colors';
+import { isolateLtr } from '@/domain/text/bidi';
+import { localizeText, t } from '@/i18n';
+import { formatDataSize } from '@/i18n/quantities';
+
+export const TRANSACTION_ICONS: Record<TransactionType, { icon: LucideIcon; tone: Tone }> = {
+  recharge: { icon: Zap, tone: 'primary' },
+  bill_payment: { icon: ReceiptText, tone: 'info' },
+  renewal: { icon: RefreshCw, tone: 'info' },
+  renewal_deferred: { icon: RefreshCw, tone: 'info' },
+  gift_sent: { icon: Gift, tone: 'accent' },
+  gift_received: { icon: Gift, tone: 'accent' },
+  service_change: { icon: Layers, tone: 'warning' },
+  usage_charge: { icon: Gauge, tone: 'neutral' },
+  refund: { icon: Undo2, tone: 'primary' },
+  opening_balance: { icon: Wallet, tone: 'neutral' },
+};
+
+export const STATUS_TONES: Record<TransactionStatus, Tone> = {
+  pending: 'warning',
+  succeeded: 'primary',
+  failed: 'error',
+};
+
+export function formatCard(card: CardSummary): string {
+  return isolateLtr(`${card.brand}\u00a0${card.last4}`);
+}
+
+export function getTransactionTitle({ type, method, label, dataMB }: Transaction): string {
+  if (type === 'recharge' && method === 'voucher') return t('transactions.voucherRecharge');
+  if (dataMB) return t('transactions.dataGift', { size: formatDataSize(dataMB) });
+  if (label && type === 'service_change') return localizeText(label);
+  if (label && type === 'bill_payment' && method !== 'external') return localizeText(label);
+  if (label && (type === 'renewal' || type === 'renewal_deferred')) {
+    return t('transactions.planRenewal', { plan: localizeText(label) });
+  }
+  return t(`transactions.types.${type}`);
+}
+
+/** How the transaction was paid, where that tells the user something. */
+export function describePaymentMethod({
+  type,
+  method,
+  card,
+  label,
+}: Transaction): string | undefined {
+  if (card) return formatCard(card);
+  if (type === 'opening_balance' || type === 'gift_received') return undefined;
+  if (type === 'renewal_deferred') return t('transactions.payLater');
+  if (method === 'external' && label) return localizeText(label);
+  return t(`transactions.methods.${method}`);
+}
+
+/** 1 when money reaches a balance, -1 when it leaves one, and 0 when it passes by, as for a bill. */
+export function getBalanceDirection({ type, method, lineId }: Transaction): 1 | 0 | -1 {
+  if (!lineId || type === 'renewal_deferred') return 0;
+  if (type === 'recharge' || type === 'gift_received' || type === 'opening_balance') return 1;
+  if (method !== 'balance') return 0;
+  return type === 'refund' ? 1 : -1;
+}

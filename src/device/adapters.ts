@@ -1,0 +1,38 @@
+import { createContext, use } from 'react';
+
+/** What a browser lacks. Each entry point passes its own implementations to `registerApp`. */
+export interface DeviceAdapters {
+  cardPage: CardPage;
+  contacts: ContactPicker;
+  layoutDirection: LayoutDirection;
+  tokenStorage: TokenStorage;
+}
+
+export interface CardPage {
+  /** Shows the gateway's page until it returns to the app or the user closes it. */
+  openPage(url: string): Promise<'completed' | 'dismissed'>;
+}
+
+export interface ContactPicker {
+  /** Resolves to the phone numbers of the picked contact, as they were saved. */
+  pickPhoneNumbers(): Promise<string[] | 'cancelled' | 'denied'>;
+}
+
+export interface LayoutDirection {
+  isRtl(): boolean;
+  reloadWithDirection(isRtl: boolean): Promise<void>;
+}
+
+export interface TokenStorage {
+  readToken(): Promise<string | null>;
+  writeToken(token: string): Promise<void>;
+  deleteToken(): Promise<void>;
+}
+
+export const DeviceContext = createContext<DeviceAdapters | null>(null);
+
+export function useDevice(): DeviceAdapters {
+  const adapters = use(DeviceContext);
+  if (!adapters) throw new Error('useDevice was called outside DeviceContext');
+  return adapters;
+}

@@ -1,0 +1,15 @@
+import { openAuthSessionAsync } from 'expo-web-browser';
+
+import { cardPage } from '../cardPage';
+
+jest.mock('expo-web-browser', () => ({ openAuthSessionAsync: jest.fn() }));
+
+it.each([
+  ['success', 'completed'],
+  ['cancel', 'dismissed'],
+  ['dismiss', 'dismissed'],
+])('reports the browser result %s as %s', async (type, expected) => {
+  openAuthSessionAsync.mockResolvedValue({ type });
+
+  expect(await cardPage.openPage('https://gateway.example/pay')).toBe(expected);
+});
