@@ -1,0 +1,3 @@
+import { AddLineScreen } from '@/features/lines';
+
+export default AddLineScreen;

@@ -1,0 +1,3 @@
+import { LinesScreen } from '@/features/lines';
+
+export default LinesScreen;

@@ -1,0 +1,3 @@
+import { PaymentResultScreen } from '@/features/checkout';
+
+export default PaymentResultScreen;

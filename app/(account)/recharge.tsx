@@ -1,0 +1,3 @@
+import { RechargeScreen } from '@/features/recharge';
+
+export default RechargeScreen;

@@ -1,0 +1,4 @@
+import { CrashScreen, RootLayout } from '@/features/shell';
+
+export default RootLayout;
+export const ErrorBoundary = CrashScreen;

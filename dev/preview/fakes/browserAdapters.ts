@@ -1,0 +1,12 @@
+import type { DeviceAdapters } from '@/device/adapters';
+import { cardPage } from './cardPage';
+import { contacts } from './contacts';
+import { layoutDirection } from './layoutDirection';
+import { tokenStorage } from './tokenStorage';
+
+export const browserAdapters: DeviceAdapters = {
+  cardPage,
+  contacts,
+  layoutDirection,
+  tokenStorage,
+};

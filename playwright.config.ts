@@ -1,0 +1,34 @@
+import { defineConfig } from '@playwright/test';
+
+import { findChromium } from './e2e/support/chromium';
+import { API_PORT, API_URL, PREVIEW_URL } from './e2e/support/urls';
+
+export default defineConfig({
+  testDir: 'e2e',
+  fullyParallel: true,
+  workers: 2,
+  timeout: 120_000,
+  expect: { timeout: 20_000 },
+  reporter: 'list',
+  use: {
+    baseURL: PREVIEW_URL,
+    viewport: { width: 390, height: 844 },
+    actionTimeout: 20_000,
+    contextOptions: { reducedMotion: 'reduce' },
+    launchOptions: {
+      executablePath: findChromium(),
+      args: ['--disable-gpu', '--font-render-hinting=none'],
+    },
+  },
+  projects: [
+    { name: 'e2e', testMatch: '*.spec.ts', use: { locale: 'en-US' } },
+    { name: 'screenshots-en', testMatch: '*.screens.ts', use: { locale: 'en-US' } },
+    { name: 'screenshots-ar', testMatch: '*.screens.ts', use: { locale: 'ar-JO' } },
+  ],
+  webServer: {
+    command: `go -C server run ./dev -reset -port=${API_PORT} -database=sila_e2e_${API_PORT} -preview-directory=../dev/preview/dist`,
+    url: `${API_URL}/readyz`,
+    timeout: 600_000,
+    gracefulShutdown: { signal: 'SIGINT', timeout: 5000 },
+  },
+});

@@ -1,0 +1,42 @@
+import BellRing from 'lucide-react-native/icons/bell-ring';
+import Hourglass from 'lucide-react-native/icons/hourglass';
+
+import { Button } from '@/components/Button';
+import type { Transaction } from '@/data/api/schema';
+import { t } from '@/i18n';
+import { navigateBack } from '@/navigation/stack';
+import { ResultLayout } from './ResultLayout';
+
+export function PendingResult({
+  transaction,
+  hasTimedOut,
+}: {
+  transaction: Transaction;
+  hasTimedOut: boolean;
+}) {
+  if (hasTimedOut) {
+    return (
+      <ResultLayout
+        icon={BellRing}
+        tone="warning"
+        title={t('checkout.notifyTitle')}
+        message={t('checkout.notifyMessage')}
+        payment={transaction}
+      >
+        <Button label={t('common.done')} onPress={navigateBack} />
+      </ResultLayout>
+    );
+  }
+  return (
+    <ResultLayout
+      icon={Hourglass}
+      tone="warning"
+      title={t('checkout.pendingTitle')}
+      message={t('checkout.pendingMessage')}
+      payment={transaction}
+      isBusy
+    >
+      <Button variant="secondary" label={t('common.close')} onPress={navigateBack} />
+    </ResultLayout>
+  );
+}

@@ -1,0 +1,59 @@
+import { Button } from '@/components/Button';
+import { describeNumber } from '@/components/lines/lineLabels';
+import { ListSection } from '@/components/ListSection';
+import { ScreenLayout } from '@/components/ScreenLayout';
+import { Text } from '@/components/Text';
+import { listBreakdownRows } from '@/components/transactions/breakdownRows';
+import { ReferenceRow } from '@/components/transactions/ReferenceRow';
+import { useAnnouncement } from '@/components/useAnnouncement';
+import { ValueRow } from '@/components/ValueRow';
+import type { Transaction } from '@/data/api/schema';
+import { useLines } from '@/data/queries/home';
+import { Column } from '@/design-system/layout';
+import { t } from '@/i18n';
+import { formatTimestamp } from '@/i18n/dates';
+import { formatJod } from '@/i18n/quantities';
+import { navigateBack } from '@/navigation/stack';
+import { SuccessMark } from './SuccessMark';
+
+export function SucceededResult({ transaction }: { transaction: Transaction }) {
+  const lines = useLines();
+  const title = getSuccessTitle(transaction);
+  useAnnouncement(title);
+  return (
+    <ScreenLayout footer={<Button label={t('common.done')} onPress={navigateBack} />}>
+      <Column align="center" gap={4} style={{ paddingTop: 32, paddingBottom: 8 }}>
+        <SuccessMark />
+        <Text role="heading" variant="heading" isCentered style={{ marginTop: 12 }}>
+          {title}
+        </Text>
+        <Text color="onSurfaceVariant" isCentered>
+          {describeNumber(transaction.targetMsisdn, lines)}
+        </Text>
+      </Column>
+      <ListSection>
+        {listBreakdownRows(transaction).map(row => (
+          <ValueRow key={row.label} {...row} />
+        ))}
+      </ListSection>
+      <ListSection>
+        <ReferenceRow reference={transaction.reference} />
+        <ValueRow label={t('transactions.date')} value={formatTimestamp(transaction.createdAt)} />
+      </ListSection>
+    </ScreenLayout>
+  );
+}
+
+function getSuccessTitle({ type, amountFils }: Transaction): string {
+  switch (type) {
+    case 'recharge':
+    case 'bill_payment':
+    case 'gift_sent':
+      return t(`checkout.successTitles.${type}`, { amount: formatJod(amountFils) });
+    case 'renewal':
+    case 'renewal_deferred':
+      return t('checkout.successTitles.renewal');
+    default:
+      return t('checkout.successTitles.other');
+  }
+}

@@ -1,0 +1,43 @@
+import { QueryContent } from '@/components/QueryContent';
+import { ScreenLayout } from '@/components/ScreenLayout';
+import { StaleBanner } from '@/components/StaleBanner';
+import { useActiveLine } from '@/data/activeLine';
+import { useHomeQuery } from '@/data/queries/home';
+import { OpenAttemptBanners } from '@/features/checkout';
+import { NoLinesState } from '@/features/lines';
+import { ShortcutBar } from '@/features/shortcuts';
+import { HomeHeader } from '../components/HomeHeader';
+import { HomeSkeleton } from '../components/HomeSkeleton';
+import { LineBalanceCard } from '../components/LineBalanceCard';
+import { LineStatusBanner } from '../components/LineStatusBanner';
+import { RecentTransactions } from '../components/RecentTransactions';
+import { UnitsCard } from '../components/UnitsCard';
+
+export function HomeScreen() {
+  const homeQuery = useHomeQuery();
+  const line = useActiveLine();
+  return (
+    <ScreenLayout
+      header={<HomeHeader line={line} isLoading={homeQuery.isPending} />}
+      onRefresh={homeQuery.refetch}
+    >
+      <StaleBanner query={homeQuery} />
+      <OpenAttemptBanners />
+      <QueryContent query={homeQuery} skeleton={<HomeSkeleton />}>
+        {home =>
+          line ? (
+            <>
+              <LineBalanceCard line={line} />
+              <LineStatusBanner status={line.status} />
+              <UnitsCard line={line} />
+              <ShortcutBar lineType={line.type} />
+              <RecentTransactions transactions={home.recentTransactions} lines={home.lines} />
+            </>
+          ) : (
+            <NoLinesState />
+          )
+        }
+      </QueryContent>
+    </ScreenLayout>
+  );
+}

@@ -1,0 +1,47 @@
+import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
+import { QueryClientProvider } from '@tanstack/react-query';
+import { DarkTheme, DefaultTheme, Stack, ThemeProvider } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { useUnistyles } from 'react-native-unistyles';
+
+import { SnackbarHost } from '@/components/Snackbar';
+import { userQueryClient } from '@/data/queryClients';
+import { useSessionStore } from '@/data/session';
+import { useStartup } from '../hooks/useStartup';
+
+export function RootLayout() {
+  const { isReady } = useStartup();
+  const { colors, isDark } = useUnistyles().theme;
+  const isSignedIn = useSessionStore(state => state.session !== null);
+  if (!isReady) return null;
+
+  const baseTheme = isDark ? DarkTheme : DefaultTheme;
+  return (
+    <GestureHandlerRootView>
+      <KeyboardProvider>
+        <QueryClientProvider client={userQueryClient}>
+          <ThemeProvider
+            value={{ ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } }}
+          >
+            <StatusBar style={isDark ? 'light' : 'dark'} />
+            <BottomSheetModalProvider>
+              <Stack screenOptions={{ headerShown: false }}>
+                <Stack.Protected guard={isSignedIn}>
+                  <Stack.Screen name="(account)" />
+                </Stack.Protected>
+                <Stack.Protected guard={!isSignedIn}>
+                  <Stack.Screen name="sign-in" />
+                  <Stack.Screen name="sign-up" />
+                  <Stack.Screen name="reset-password" />
+                </Stack.Protected>
+              </Stack>
+            </BottomSheetModalProvider>
+            <SnackbarHost />
+          </ThemeProvider>
+        </QueryClientProvider>
+      </KeyboardProvider>
+    </GestureHandlerRootView>
+  );
+}

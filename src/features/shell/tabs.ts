@@ -1,0 +1,19 @@
+import type { LucideIcon } from 'lucide-react-native';
+import House from 'lucide-react-native/icons/house';
+import LayoutGrid from 'lucide-react-native/icons/layout-grid';
+
+import type { LineType } from '@/domain/lines/lineType';
+import type { MessageKey } from '@/i18n';
+
+interface TabDefinition {
+  routeName: string;
+  icon: LucideIcon;
+  labelKey: MessageKey;
+  /** The types of active line that show the tab. Without them it always shows. */
+  lineTypes?: LineType[];
+}
+
+export const TABS: TabDefinition[] = [
+  { routeName: 'index', icon: House, labelKey: 'shell.tabs.home' },
+  { routeName: 'more', icon: LayoutGrid, labelKey: 'shell.tabs.more' },
+];

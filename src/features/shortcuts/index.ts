@@ -1,0 +1,1 @@
+export { ShortcutBar } from './components/ShortcutBar';

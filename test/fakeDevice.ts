@@ -1,0 +1,15 @@
+import type { DeviceAdapters } from '@/device/adapters';
+
+export function createFakeDevice(): DeviceAdapters {
+  let storedToken: string | null = null;
+  return {
+    cardPage: { openPage: jest.fn() },
+    contacts: { pickPhoneNumbers: jest.fn() },
+    layoutDirection: { isRtl: () => false, reloadWithDirection: jest.fn() },
+    tokenStorage: {
+      readToken: async () => storedToken,
+      writeToken: async token => void (storedToken = token),
+      deleteToken: async () => void (storedToken = null),
+    },
+  };
+}
