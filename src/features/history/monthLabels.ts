@@ -1,0 +1,16 @@
+import type { MonthTotal } from '@/data/api/schema';
+import { t } from '@/i18n';
+import { formatWithPattern } from '@/i18n/dates';
+import { formatJod } from '@/i18n/quantities';
+
+/** "January 2027". */
+export function formatMonth(month: string): string {
+  return formatWithPattern(month, 'MMMM YYYY');
+}
+
+/** What was paid in the month, or else what was spent from a balance. The two are never added. */
+export function describeMonthTotal({ paidFils, fromBalanceFils }: MonthTotal): string {
+  if (paidFils > 0) return t('history.monthPaid', { amount: formatJod(paidFils) });
+  if (fromBalanceFils === 0) return '';
+  return t('history.monthFromBalance', { amount: formatJod(fromBalanceFils) });
+}

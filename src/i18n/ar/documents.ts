@@ -1,0 +1,3 @@
+export const documents = {
+  createdAt: 'أُنشئ عبر تطبيق صلة في {{time}} بتوقيت عمّان.',
+};

@@ -1,0 +1,3 @@
+export const documents = {
+  createdAt: 'Created with the Sila app on {{time}}, Amman time.',
+};
