@@ -5,6 +5,7 @@ export function createFakeDevice(): DeviceAdapters {
   return {
     cardPage: { openPage: jest.fn() },
     contacts: { pickPhoneNumbers: jest.fn() },
+    documents: { shareAsPdf: jest.fn(), shareFile: jest.fn(), deleteFiles: jest.fn() },
     layoutDirection: { isRtl: () => false, reloadWithDirection: jest.fn() },
     tokenStorage: {
       readToken: async () => storedToken,

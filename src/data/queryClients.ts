@@ -3,6 +3,7 @@ import { QueryClient } from '@tanstack/react-query';
 import { persistQueryClient, type AsyncStorage } from '@tanstack/react-query-persist-client';
 
 import { isRefusal } from './api/errors';
+import { keepFirstPage } from './firstPage';
 
 // Change it when a persisted response changes shape; caches of other versions are discarded.
 const CACHE_FORMAT_VERSION = '1';
@@ -42,6 +43,7 @@ export async function persistQueries(queryClient: QueryClient, storage: AsyncSto
       // A query whose refresh failed keeps its last data.
       shouldDehydrateQuery: query => !!query.meta?.isPersisted && query.state.data !== undefined,
       shouldDehydrateMutation: () => false,
+      serializeData: keepFirstPage,
     },
     hydrateOptions: { defaultOptions: { queries: PERSISTED } },
   });

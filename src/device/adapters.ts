@@ -1,9 +1,12 @@
 import { createContext, use } from 'react';
 
+import type { Documents } from './documents';
+
 /** What a browser lacks. Each entry point passes its own implementations to `registerApp`. */
 export interface DeviceAdapters {
   cardPage: CardPage;
   contacts: ContactPicker;
+  documents: Documents;
   layoutDirection: LayoutDirection;
   tokenStorage: TokenStorage;
 }

@@ -1,12 +1,14 @@
 import type { DeviceAdapters } from '../adapters';
 import { cardPage } from './cardPage';
 import { contacts } from './contacts';
+import { documents } from './documents';
 import { layoutDirection } from './layoutDirection';
 import { tokenStorage } from './tokenStorage';
 
 export const nativeAdapters: DeviceAdapters = {
   cardPage,
   contacts,
+  documents,
   layoutDirection,
   tokenStorage,
 };

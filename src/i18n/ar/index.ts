@@ -2,6 +2,8 @@ export { actions } from './actions';
 export { auth } from './auth';
 export { checkout } from './checkout';
 export { common } from './common';
+export { documents } from './documents';
+export { history } from './history';
 export { home } from './home';
 export { lines } from './lines';
 export { recharge } from './recharge';

@@ -6,6 +6,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { useUnistyles } from 'react-native-unistyles';
 
+import { useDocumentCleanup } from '@/components/documents/useDocumentCleanup';
 import { SnackbarHost } from '@/components/Snackbar';
 import { userQueryClient } from '@/data/queryClients';
 import { useSessionStore } from '@/data/session';
@@ -15,6 +16,7 @@ export function RootLayout() {
   const { isReady } = useStartup();
   const { colors, isDark } = useUnistyles().theme;
   const isSignedIn = useSessionStore(state => state.session !== null);
+  useDocumentCleanup(isSignedIn);
   if (!isReady) return null;
 
   const baseTheme = isDark ? DarkTheme : DefaultTheme;
