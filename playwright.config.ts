@@ -15,6 +15,11 @@ export default defineConfig({
     viewport: { width: 390, height: 844 },
     actionTimeout: 20_000,
     contextOptions: { reducedMotion: 'reduce' },
+    // Without a sensor, the biometric login offer does not cover Home.
+    storageState: {
+      cookies: [],
+      origins: [{ origin: PREVIEW_URL, localStorage: [{ name: 'biometrics', value: 'none' }] }],
+    },
     launchOptions: {
       executablePath: findChromium(),
       args: ['--disable-gpu', '--font-render-hinting=none'],

@@ -1,4 +1,5 @@
 import { nativeAdapters } from '@/device/native/nativeAdapters';
 import { registerApp } from '@/registerApp';
+import { pushService } from './pushService';
 
-registerApp(nativeAdapters, process.env.EXPO_PUBLIC_API_URL);
+registerApp({ ...nativeAdapters, pushService }, process.env.EXPO_PUBLIC_API_URL);

@@ -2,12 +2,13 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 
+import type { AppearanceMode } from '@/device/systemAppearance';
 import type { Language } from '@/i18n';
 
 interface PhonePreferences {
   /** Null until the first launch has chosen one. */
   language: Language | null;
-  appearance: 'system' | 'light' | 'dark';
+  appearance: AppearanceMode;
   areAmountsHidden: boolean;
 }
 

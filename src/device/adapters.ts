@@ -1,13 +1,20 @@
 import { createContext, use } from 'react';
 
+import type { AppSwitcherPrivacy, Biometrics } from './biometrics';
 import type { Documents } from './documents';
+import type { PushService } from './pushService';
+import type { SystemAppearance } from './systemAppearance';
 
 /** What a browser lacks. Each entry point passes its own implementations to `registerApp`. */
 export interface DeviceAdapters {
+  appSwitcherPrivacy: AppSwitcherPrivacy;
+  biometrics: Biometrics;
   cardPage: CardPage;
   contacts: ContactPicker;
   documents: Documents;
   layoutDirection: LayoutDirection;
+  pushService: PushService;
+  systemAppearance: SystemAppearance;
   tokenStorage: TokenStorage;
 }
 

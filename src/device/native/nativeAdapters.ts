@@ -1,14 +1,22 @@
 import type { DeviceAdapters } from '../adapters';
+import { appSwitcherPrivacy } from './appSwitcherPrivacy';
+import { biometrics } from './biometrics';
 import { cardPage } from './cardPage';
 import { contacts } from './contacts';
 import { documents } from './documents';
 import { layoutDirection } from './layoutDirection';
+import { pushService } from './pushService';
+import { systemAppearance } from './systemAppearance';
 import { tokenStorage } from './tokenStorage';
 
 export const nativeAdapters: DeviceAdapters = {
+  appSwitcherPrivacy,
+  biometrics,
   cardPage,
   contacts,
   documents,
   layoutDirection,
+  pushService,
+  systemAppearance,
   tokenStorage,
 };

@@ -7,6 +7,7 @@ import { subscribeToLiveEvents } from '@/data/liveEvents';
 import { useHomeQuery } from '@/data/queries/home';
 import { useSessionStore } from '@/data/session';
 import { CheckoutHost } from '@/features/checkout';
+import { BiometricLoginOffer } from '@/features/lock';
 
 export function AccountLayout() {
   const session = useSessionStore(state => state.session);
@@ -24,6 +25,7 @@ export function AccountLayout() {
   return (
     <>
       <Stack screenOptions={{ headerShown: false }} />
+      <BiometricLoginOffer />
       <CheckoutHost />
     </>
   );

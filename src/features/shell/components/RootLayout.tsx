@@ -10,6 +10,7 @@ import { useDocumentCleanup } from '@/components/documents/useDocumentCleanup';
 import { SnackbarHost } from '@/components/Snackbar';
 import { userQueryClient } from '@/data/queryClients';
 import { useSessionStore } from '@/data/session';
+import { AppLock } from '@/features/lock';
 import { useStartup } from '../hooks/useStartup';
 
 export function RootLayout() {
@@ -28,19 +29,22 @@ export function RootLayout() {
             value={{ ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } }}
           >
             <StatusBar style={isDark ? 'light' : 'dark'} />
-            <BottomSheetModalProvider>
-              <Stack screenOptions={{ headerShown: false }}>
-                <Stack.Protected guard={isSignedIn}>
-                  <Stack.Screen name="(account)" />
-                </Stack.Protected>
-                <Stack.Protected guard={!isSignedIn}>
-                  <Stack.Screen name="sign-in" />
-                  <Stack.Screen name="sign-up" />
-                  <Stack.Screen name="reset-password" />
-                </Stack.Protected>
-              </Stack>
-            </BottomSheetModalProvider>
-            <SnackbarHost />
+            <AppLock>
+              <BottomSheetModalProvider>
+                <Stack screenOptions={{ headerShown: false }}>
+                  <Stack.Protected guard={isSignedIn}>
+                    <Stack.Screen name="(account)" />
+                  </Stack.Protected>
+                  <Stack.Protected guard={!isSignedIn}>
+                    {/* A transition would reveal the screen that the lock screen covered. */}
+                    <Stack.Screen name="sign-in" options={{ animation: 'none' }} />
+                    <Stack.Screen name="sign-up" />
+                    <Stack.Screen name="reset-password" />
+                  </Stack.Protected>
+                </Stack>
+              </BottomSheetModalProvider>
+              <SnackbarHost />
+            </AppLock>
           </ThemeProvider>
         </QueryClientProvider>
       </KeyboardProvider>

@@ -3,6 +3,7 @@ import { loadAsync } from 'expo-font';
 import { hideAsync } from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
 
+import { applyStoredAppearance } from '@/data/appearance';
 import { applyStoredLanguage } from '@/data/language';
 import { usePreferencesStore } from '@/data/preferences';
 import { persistQueries, publicQueryClient } from '@/data/queryClients';
@@ -25,12 +26,17 @@ export function useStartup(): { isReady: boolean } {
   return { isReady: result !== undefined };
 }
 
-async function loadStoredState({ layoutDirection, tokenStorage }: DeviceAdapters) {
+async function loadStoredState({
+  layoutDirection,
+  systemAppearance,
+  tokenStorage,
+}: DeviceAdapters) {
   await Promise.all([
     loadAsync(FONT_ASSETS),
     usePreferencesStore.persist.rehydrate(),
     persistQueries(publicQueryClient, AsyncStorage),
     restoreSession(tokenStorage),
   ]);
+  applyStoredAppearance(systemAppearance);
   await applyStoredLanguage(layoutDirection);
 }
