@@ -9,6 +9,7 @@ import (
 	"github.com/samber/lo"
 
 	"sila/server/internal/postgres"
+	"sila/server/internal/validation"
 )
 
 // Allowance is what a plan includes of one unit kind per period.
@@ -16,6 +17,48 @@ type Allowance struct {
 	Kind        postgres.UnitKind
 	IsUnlimited bool
 	Total       int64
+}
+
+// SavePlans creates or updates plans. A change applies from each subscription's next period.
+func SavePlans(ctx context.Context, tx *postgres.Tx, plans []postgres.Plan) error {
+	storedPlans, err := getPlansByCode(ctx, tx)
+	if err != nil {
+		return err
+	}
+	err = validation.CheckRecords(plans, func(c *validation.Checker, plan postgres.Plan) {
+		checkPlan(c, plan)
+		if stored, isStored := storedPlans[plan.Code]; isStored {
+			c.Require(plan.LineType == stored.LineType, "lineType", "cannot change from "+string(stored.LineType))
+		}
+	})
+	if err != nil {
+		return err
+	}
+	for _, plan := range plans {
+		if err := tx.UpsertPlan(ctx, postgres.UpsertPlanParams(plan)); err != nil {
+			return fmt.Errorf("upsert plan %q: %w", plan.Code, err)
+		}
+	}
+	return nil
+}
+
+func checkPlan(c *validation.Checker, plan postgres.Plan) {
+	c.RequireKey("code", plan.Code)
+	c.RequireTranslations("name", plan.NameEn, plan.NameAr)
+	validation.RequireOneOf(c, "lineType", plan.LineType, postgres.LineTypes...)
+	validation.RequireRange(c, "periodDays", plan.PeriodDays, 1, 366)
+	c.RequireNonNegative("priceFils", plan.PriceFils)
+	c.RequireNonNegative("minutes", lo.FromPtr(plan.Minutes))
+	c.RequireNonNegative("sms", lo.FromPtr(plan.SMS))
+	c.RequireNonNegative("dataMB", lo.FromPtr(plan.DataMB))
+}
+
+func getPlansByCode(ctx context.Context, tx *postgres.Tx) (map[string]postgres.Plan, error) {
+	plans, err := tx.ListPlans(ctx)
+	if err != nil {
+		return nil, fmt.Errorf("list plans: %w", err)
+	}
+	return lo.KeyBy(plans, func(plan postgres.Plan) string { return plan.Code }), nil
 }
 
 // ListAllowances returns the unit kinds that plan includes.

@@ -8,6 +8,9 @@ ON CONFLICT (code) DO UPDATE SET
 -- name: GetPlan :one
 SELECT * FROM plans WHERE code = $1;
 
+-- name: ListPlans :many
+SELECT * FROM plans;
+
 -- name: InsertSubscription :one
 INSERT INTO subscriptions (
     id, external_id, msisdn, contact_msisdn, line_type, plan_code, status, expiry_date,

@@ -1,0 +1,72 @@
+package importer
+
+import (
+	"context"
+	"errors"
+	"io"
+	"strings"
+
+	"github.com/samber/lo"
+
+	"sila/server/internal/csvtable"
+	"sila/server/internal/postgres"
+	"sila/server/internal/validation"
+)
+
+// recordFormat parses each row to a Record and saves the records in batches.
+type recordFormat[Record any] struct {
+	requiredColumns []string
+	optionalColumns []string
+	parseRow        func(row *csvtable.Row) Record
+	saveBatch       func(ctx context.Context, tx *postgres.Tx, batch []Record) error
+	// isBatchComplete reports whether batch is saved before next is added. Without it, the whole
+	// file is one batch.
+	isBatchComplete func(batch []Record, next Record) bool
+}
+
+func (f recordFormat[Record]) getColumns() csvtable.Columns {
+	return csvtable.Columns{Required: f.requiredColumns, Optional: f.optionalColumns}
+}
+
+// After a cell fails to parse, applyRows saves nothing more and reads on to report further errors.
+func (f recordFormat[Record]) applyRows(ctx context.Context, tx *postgres.Tx, readRow func() (*csvtable.Row, error)) error {
+	var rows []*csvtable.Row
+	var batch []Record
+	var cellErrors []error
+	for len(cellErrors) < validation.MaxViolations {
+		row, err := readRow()
+		if errors.Is(err, io.EOF) {
+			break
+		}
+		if err != nil {
+			return errors.Join(append(cellErrors, err)...)
+		}
+		record := f.parseRow(row)
+		if cellErrors = append(cellErrors, row.Errors...); len(cellErrors) > 0 {
+			continue
+		}
+		if len(batch) > 0 && f.isBatchComplete != nil && f.isBatchComplete(batch, record) {
+			if err := f.saveBatch(ctx, tx, batch); err != nil {
+				return locateViolations(err, rows)
+			}
+			rows, batch = nil, nil
+		}
+		rows, batch = append(rows, row), append(batch, record)
+	}
+	if len(cellErrors) > 0 {
+		return errors.Join(cellErrors...)
+	}
+	return locateViolations(f.saveBatch(ctx, tx, batch), rows)
+}
+
+// locateViolations restates a validation error by row and column. Other errors pass through.
+func locateViolations(err error, rows []*csvtable.Row) error {
+	validationError, isValidationError := errors.AsType[*validation.Error](err)
+	if !isValidationError {
+		return err
+	}
+	return errors.Join(lo.Map(validationError.Violations, func(violation validation.Violation, _ int) error {
+		// A file has amounts in JOD, so the field priceFils is the column price.
+		return rows[violation.Index].NewError(strings.TrimSuffix(violation.Field, "Fils"), errors.New(violation.Reason))
+	})...)
+}
