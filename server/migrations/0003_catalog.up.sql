@@ -84,3 +84,7 @@ CREATE TABLE gift_tariffs (
     PRIMARY KEY (gift_type, data_mb),
     CHECK (CASE gift_type WHEN 'data' THEN data_mb >= 100 AND validity_days > 0 ELSE data_mb = 0 END)
 );
+
+-- One row. Every catalog write increments it, which invalidates each replica's cached responses.
+CREATE TABLE catalog_revision (revision bigint PRIMARY KEY);
+INSERT INTO catalog_revision VALUES (0);

@@ -40,8 +40,8 @@ func ReadTestLogin() (login TestLogin, err error) {
 
 // FillDatabase creates the sample records, with dates relative to today.
 func FillDatabase(ctx context.Context, factory fixture.Factory, login TestLogin) error {
-	if err := factory.CreatePlans(ctx); err != nil {
-		return fmt.Errorf("seed plans: %w", err)
+	if err := importCatalog(ctx, factory); err != nil {
+		return fmt.Errorf("seed catalog: %w", err)
 	}
 	for _, spec := range login.UnlinkedSubscriptions {
 		if _, err := factory.CreateSubscription(ctx, spec); err != nil {

@@ -3,6 +3,7 @@ package app
 import (
 	"sila/server/internal/account"
 	"sila/server/internal/cardgateway"
+	"sila/server/internal/catalog"
 	"sila/server/internal/events"
 	"sila/server/internal/history"
 	"sila/server/internal/home"
@@ -47,6 +48,7 @@ func (a *App) buildServices() {
 		HashSecret: settings.HashSecret,
 		Limits:     settings.Limits,
 	}
+	a.Catalog = &catalog.Service{DB: a.DB, Now: a.Now}
 	a.History = &history.Service{DB: a.DB, Now: a.Now}
 	a.Home = &home.Service{DB: a.DB, Lines: a.Lines, History: a.History}
 

@@ -6,6 +6,7 @@ import (
 	"context"
 	"net/http"
 	"strings"
+	"sync"
 	"time"
 
 	"github.com/gin-contrib/cors"
@@ -14,6 +15,7 @@ import (
 
 	"sila/server/api"
 	"sila/server/internal/account"
+	"sila/server/internal/catalog"
 	"sila/server/internal/config"
 	"sila/server/internal/events"
 	"sila/server/internal/history"
@@ -33,6 +35,7 @@ const (
 // Services are the application services behind the handlers.
 type Services struct {
 	Accounts      *account.Service
+	Catalog       *catalog.Service
 	History       *history.Service
 	Home          *home.Service
 	Lines         *line.Service
@@ -48,6 +51,8 @@ type Handlers struct {
 	Now            func() time.Time
 	Hub            *events.Hub
 	CheckReadiness func(ctx context.Context) error
+
+	catalogDocuments sync.Map // A catalogDocument by route.
 }
 
 // NewRouter returns the HTTP handler of the app API.
