@@ -31,6 +31,8 @@ func RegisterRoutes(factory fixture.Factory, instructions string) {
 	routes.GET("/instructions", func(c *gin.Context) { c.JSON(http.StatusOK, instructions) })
 	routes.GET("/messages", func(c *gin.Context) { c.JSON(http.StatusOK, factory.Inbox.ListMessages(c.Query("recipient"))) })
 	routes.GET("/modes", func(c *gin.Context) { c.JSON(http.StatusOK, control.getModes()) })
+	routes.POST("/external-payments", handleJSON(control.createExternalPayment))
+	routes.POST("/invoices", handleJSON(control.createInvoice))
 	routes.POST("/modes", handleJSON(control.setModes))
 	routes.POST("/subscribers", handleJSON(control.createSubscriber))
 	routes.POST("/subscriptions", handleJSON(control.createSubscription))

@@ -15,6 +15,7 @@ import (
 	"sila/server/dev/simulator"
 	"sila/server/dev/simulator/gateway"
 	"sila/server/dev/simulator/messaging"
+	"sila/server/dev/simulator/storage"
 )
 
 const developmentSecret = "development-secret-never-use-in-production"
@@ -25,6 +26,7 @@ type Simulators struct {
 	SMS     *messaging.Kannel
 	Mail    *messaging.SMTPBackend
 	Gateway *gateway.Simulator
+	Storage *storage.Simulator
 
 	// Switches names the mode switch of each simulator for the console.
 	Switches map[string]*simulator.ModeSwitch
@@ -61,6 +63,10 @@ func NewSimulators(options Options, apiURL string, now func() time.Time) (*Simul
 		smtpListener: smtpListener,
 	}
 	s.httpServer = &http.Server{Handler: s.Engine, ReadHeaderTimeout: time.Minute}
+	if s.Storage, err = storage.OpenSimulator(filepath.Join(options.StateDirectory, "objects")); err != nil {
+		return nil, err
+	}
+	s.Storage.RegisterRoutes(s.Engine)
 	s.SMS = &messaging.Kannel{Inbox: s.Inbox}
 	s.Mail = &messaging.SMTPBackend{Inbox: s.Inbox}
 	s.Gateway = &gateway.Simulator{
@@ -75,6 +81,7 @@ func NewSimulators(options Options, apiURL string, now func() time.Time) (*Simul
 
 	s.Switches = map[string]*simulator.ModeSwitch{
 		"cards": &s.Gateway.ModeSwitch,
+		"files": &s.Storage.ModeSwitch,
 		"mail":  &s.Mail.ModeSwitch,
 		"sms":   &s.SMS.ModeSwitch,
 	}
@@ -89,6 +96,11 @@ func NewSimulators(options Options, apiURL string, now func() time.Time) (*Simul
 		"KANNEL_URL":                  loopbackURL + "/cgi-bin/sendsms",
 		"KANNEL_USERNAME":             "sila",
 		"MAIL_FROM":                   "Sila <no-reply@sila.example>",
+		"S3_ACCESS_KEY_ID":            "sila",
+		"S3_BUCKET":                   storage.Bucket,
+		"S3_ENDPOINT":                 loopbackURL,
+		"S3_REGION":                   "local",
+		"S3_SECRET_ACCESS_KEY":        developmentSecret,
 		"SESSION_SECRET":              developmentSecret,
 		"SHOP_URL":                    s.PublicURL + "/shop/",
 		"SMTP_HOST":                   "127.0.0.1",

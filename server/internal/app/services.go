@@ -7,9 +7,11 @@ import (
 	"sila/server/internal/events"
 	"sila/server/internal/history"
 	"sila/server/internal/home"
+	"sila/server/internal/invoice"
 	"sila/server/internal/line"
 	"sila/server/internal/mail"
 	"sila/server/internal/notification"
+	"sila/server/internal/objectstore"
 	"sila/server/internal/payment"
 	"sila/server/internal/sms"
 )
@@ -49,10 +51,18 @@ func (a *App) buildServices() {
 		Limits:     settings.Limits,
 	}
 	a.Catalog = &catalog.Service{DB: a.DB, Now: a.Now}
+	a.Invoices = &invoice.Service{
+		DB:            a.DB,
+		Now:           a.Now,
+		Notifications: a.Notifications,
+		Payments:      a.Payments,
+		Objects:       objectstore.NewClient(settings.ObjectStore),
+	}
 	a.History = &history.Service{DB: a.DB, Now: a.Now}
 	a.Home = &home.Service{DB: a.DB, Lines: a.Lines, History: a.History}
 
 	a.Payments.Handlers = map[payment.IntentType]payment.SettlementHandler{
-		payment.IntentRecharge: payment.RechargeHandler{},
+		payment.IntentRecharge:    payment.RechargeHandler{},
+		payment.IntentBillPayment: invoice.BillPaymentHandler{},
 	}
 }

@@ -30,6 +30,7 @@ type Config struct {
 	BcryptCost     int        `env:"BCRYPT_COST" envDefault:"12"`
 	App            App
 	Mail           Mail
+	ObjectStore    ObjectStore
 	SMS            SMS
 	CardGateway    CardGateway
 	Limits         Limits

@@ -21,6 +21,7 @@ import (
 	"sila/server/internal/history"
 	"sila/server/internal/home"
 	"sila/server/internal/httpserver"
+	"sila/server/internal/invoice"
 	"sila/server/internal/line"
 	"sila/server/internal/notification"
 	"sila/server/internal/payment"
@@ -38,6 +39,7 @@ type Services struct {
 	Catalog       *catalog.Service
 	History       *history.Service
 	Home          *home.Service
+	Invoices      *invoice.Service
 	Lines         *line.Service
 	Notifications *notification.Service
 	Payments      *payment.Service

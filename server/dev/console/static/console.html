@@ -17,6 +17,26 @@
           <h2>Simulators</h2>
           <div id="modes" class="stack"></div>
         </section>
+        <form class="card" action="/control/invoices">
+          <h2>New invoice</h2>
+          <div class="row wrap">
+            <label>Number <input name="msisdn" value="0790000102" /></label>
+            <label>Amount in fils <input name="amountFils" type="number" value="31500" /></label>
+            <label>Months ago <input name="monthsAgo" type="number" value="0" /></label>
+            <label>Days until due <input name="daysUntilDue" type="number" value="14" /></label>
+            <button>Issue</button>
+          </div>
+          <output class="muted"></output>
+        </form>
+        <form class="card" action="/control/external-payments">
+          <h2>Payment at a store</h2>
+          <div class="row">
+            <label>Number <input name="msisdn" value="0790000102" /></label>
+            <label>Amount in fils <input name="amountFils" type="number" value="10000" /></label>
+            <button>Record</button>
+          </div>
+          <output class="muted"></output>
+        </form>
         <form class="card" action="/control/vouchers">
           <h2>New voucher</h2>
           <div class="row">
