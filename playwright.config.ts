@@ -27,6 +27,7 @@ export default defineConfig({
   },
   projects: [
     { name: 'e2e', testMatch: '*.spec.ts', use: { locale: 'en-US' } },
+    { name: 'accessibility', testMatch: '*.screens.ts', use: { locale: 'en-US' } },
     { name: 'screenshots-en', testMatch: '*.screens.ts', use: { locale: 'en-US' } },
     { name: 'screenshots-ar', testMatch: '*.screens.ts', use: { locale: 'ar-JO' } },
   ],

@@ -30,6 +30,7 @@ export function OneTimeCodeField({ length, value, onChange, error }: OneTimeCode
         keyboardType="number-pad"
         textContentType="oneTimeCode"
         autoComplete="one-time-code"
+        textInputStyle={{ color: 'transparent' }}
         // Digits run left to right in both languages.
         rootStyle={{ flexDirection: isRtl() ? 'row-reverse' : 'row', gap: length > 4 ? 8 : 12 }}
         renderCell={({ index, symbol, isFocused }) => (
