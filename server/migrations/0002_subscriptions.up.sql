@@ -34,6 +34,13 @@ CREATE TABLE subscriptions (
 CREATE UNIQUE INDEX subscriptions_current_msisdn ON subscriptions (msisdn)
     WHERE status <> 'terminated';
 
+-- The current plan period of a billed line, which gets its plan's bundles once per period.
+CREATE TABLE billing_periods (
+    subscription_id uuid PRIMARY KEY REFERENCES subscriptions,
+    end_date date NOT NULL
+);
+CREATE INDEX ON billing_periods (end_date);
+
 CREATE TABLE lines (
     id uuid PRIMARY KEY,
     user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,

@@ -29,6 +29,7 @@ CREATE TABLE gifts (
     transaction_id uuid PRIMARY KEY REFERENCES transactions,
     sender_subscription_id uuid NOT NULL REFERENCES subscriptions,
     recipient_subscription_id uuid NOT NULL REFERENCES subscriptions,
+    validity_days integer NOT NULL DEFAULT 0, -- Of a data gift, from the tariff that was paid.
     created_at timestamptz NOT NULL,
     accepted_at timestamptz,
     CHECK (sender_subscription_id <> recipient_subscription_id)

@@ -37,6 +37,7 @@ func RegisterRoutes(factory fixture.Factory, instructions string) {
 	routes.POST("/subscribers", handleJSON(control.createSubscriber))
 	routes.POST("/subscriptions", handleJSON(control.createSubscription))
 	routes.POST("/vouchers", handleJSON(control.createVoucher))
+	control.registerOrderRoutes(routes)
 }
 
 func handleJSON[Request, Response any](handle func(context.Context, Request) (Response, error)) gin.HandlerFunc {

@@ -15,6 +15,7 @@ import (
 	"sila/server/dev/simulator"
 	"sila/server/dev/simulator/gateway"
 	"sila/server/dev/simulator/messaging"
+	"sila/server/dev/simulator/productorder"
 	"sila/server/dev/simulator/storage"
 )
 
@@ -22,11 +23,12 @@ const developmentSecret = "development-secret-never-use-in-production"
 
 // Simulators are the outside systems, served on one HTTP listener and one SMTP listener.
 type Simulators struct {
-	Inbox   *messaging.Inbox
-	SMS     *messaging.Kannel
-	Mail    *messaging.SMTPBackend
-	Gateway *gateway.Simulator
-	Storage *storage.Simulator
+	Inbox    *messaging.Inbox
+	SMS      *messaging.Kannel
+	Mail     *messaging.SMTPBackend
+	Gateway  *gateway.Simulator
+	Ordering *productorder.Simulator
+	Storage  *storage.Simulator
 
 	// Switches names the mode switch of each simulator for the console.
 	Switches map[string]*simulator.ModeSwitch
@@ -76,14 +78,19 @@ func NewSimulators(options Options, apiURL string, now func() time.Time) (*Simul
 		WebhookURL:    apiURL + "/webhooks/card-gateway",
 		WebhookSecret: developmentSecret,
 	}
+	if s.Ordering, err = productorder.OpenSimulator(filepath.Join(options.StateDirectory, "orders.jsonl"), now); err != nil {
+		return nil, err
+	}
 	s.Engine.GET("/cgi-bin/sendsms", s.SMS.ReceiveSMS)
 	s.Gateway.RegisterRoutes(s.Engine.Group("/gateway"))
+	s.Ordering.RegisterRoutes(s.Engine.Group("/ordering"))
 
 	s.Switches = map[string]*simulator.ModeSwitch{
-		"cards": &s.Gateway.ModeSwitch,
-		"files": &s.Storage.ModeSwitch,
-		"mail":  &s.Mail.ModeSwitch,
-		"sms":   &s.SMS.ModeSwitch,
+		"cards":  &s.Gateway.ModeSwitch,
+		"files":  &s.Storage.ModeSwitch,
+		"mail":   &s.Mail.ModeSwitch,
+		"orders": &s.Ordering.ModeSwitch,
+		"sms":    &s.SMS.ModeSwitch,
 	}
 	loopbackURL := getLoopbackURL(httpListener)
 	s.Settings = map[string]string{
@@ -101,6 +108,8 @@ func NewSimulators(options Options, apiURL string, now func() time.Time) (*Simul
 		"S3_ENDPOINT":                 loopbackURL,
 		"S3_REGION":                   "local",
 		"S3_SECRET_ACCESS_KEY":        developmentSecret,
+		"ORDERING_API_KEY":            developmentSecret,
+		"ORDERING_URL":                loopbackURL + "/ordering",
 		"SESSION_SECRET":              developmentSecret,
 		"SHOP_URL":                    s.PublicURL + "/shop/",
 		"SMTP_HOST":                   "127.0.0.1",

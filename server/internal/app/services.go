@@ -65,4 +65,5 @@ func (a *App) buildServices() {
 		payment.IntentRecharge:    payment.RechargeHandler{},
 		payment.IntentBillPayment: invoice.BillPaymentHandler{},
 	}
+	a.buildOrderServices(publisher)
 }

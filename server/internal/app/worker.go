@@ -2,11 +2,13 @@ package app
 
 import (
 	"context"
+	"time"
 
 	"sila/server/internal/jobs"
 	"sila/server/internal/line"
 	"sila/server/internal/outbox"
 	"sila/server/internal/payment"
+	"sila/server/internal/provisioning"
 )
 
 // NewDispatcher binds each outbox kind to its handler.
@@ -19,6 +21,7 @@ func (a *App) NewDispatcher() *outbox.Dispatcher {
 			line.SendSMSJob.Bind(a.Lines.SendTextMessage),
 			payment.RefundChargeJob.Bind(a.Payments.RefundCharge),
 			payment.SettleCardPaymentJob.Bind(a.Payments.SettleCardPayment),
+			provisioning.PollOrderJob.Bind(a.Orders.PollOrder),
 		},
 	}
 }
@@ -29,6 +32,10 @@ func (a *App) RunWorker(ctx context.Context) error {
 		Redis:       a.Redis,
 		Dispatcher:  a.NewDispatcher(),
 		Concurrency: a.Settings.Worker.Concurrency,
+		PeriodicJobs: []jobs.PeriodicJob{
+			{Name: "charge_recurring_services", Interval: time.Minute, Run: a.LineServices.ChargeRecurringServices},
+			{Name: "start_billing_periods", Interval: time.Minute, Run: a.Lines.StartBillingPeriods},
+		},
 	}
 	return worker.Run(ctx)
 }

@@ -33,6 +33,7 @@ type Config struct {
 	ObjectStore    ObjectStore
 	SMS            SMS
 	CardGateway    CardGateway
+	Ordering       Ordering
 	Limits         Limits
 	Worker         Worker
 }

@@ -18,14 +18,18 @@ import (
 	"sila/server/internal/catalog"
 	"sila/server/internal/config"
 	"sila/server/internal/events"
+	"sila/server/internal/gift"
 	"sila/server/internal/history"
 	"sila/server/internal/home"
 	"sila/server/internal/httpserver"
 	"sila/server/internal/invoice"
 	"sila/server/internal/line"
+	"sila/server/internal/lineservice"
 	"sila/server/internal/notification"
 	"sila/server/internal/payment"
 	"sila/server/internal/postgres"
+	"sila/server/internal/provisioning"
+	"sila/server/internal/usage"
 )
 
 const (
@@ -37,12 +41,16 @@ const (
 type Services struct {
 	Accounts      *account.Service
 	Catalog       *catalog.Service
+	Gifts         *gift.Service
 	History       *history.Service
 	Home          *home.Service
 	Invoices      *invoice.Service
 	Lines         *line.Service
+	LineServices  *lineservice.Service
 	Notifications *notification.Service
+	Orders        *provisioning.Service
 	Payments      *payment.Service
+	Usage         *usage.Service
 }
 
 // Handlers implements api.StrictServerInterface, one file per resource.

@@ -25,13 +25,15 @@ func (j *Journal) PostReversal(ctx context.Context, originalID uuid.UUID) error 
 			AmountFils: -original.AmountFils,
 		}
 	})
-	if returnedFils := sumAccount(entries, postgres.LedgerAccountBalance); returnedFils > 0 {
+	// A debt that the original created may have been repaid since, so it returns like any other money.
+	borrowedFils := sumAccount(entries, postgres.LedgerAccountDebt)
+	if returnedFils := sumAccount(entries, postgres.LedgerAccountBalance) + borrowedFils; returnedFils > 0 {
 		repaidFils := min(returnedFils, j.Subscription.DebtFils)
 		j.Transaction.DebtRepaidFils = &repaidFils
 		j.Transaction.CreditedFils = new(returnedFils - repaidFils)
 		entries = append(entries,
-			Entry{Account: postgres.LedgerAccountBalance, AmountFils: -repaidFils},
-			Entry{Account: postgres.LedgerAccountDebt, AmountFils: repaidFils})
+			Entry{Account: postgres.LedgerAccountBalance, AmountFils: borrowedFils - repaidFils},
+			Entry{Account: postgres.LedgerAccountDebt, AmountFils: repaidFils - borrowedFils})
 	}
 	return j.PostWithOverdraft(ctx, entries...)
 }

@@ -49,6 +49,11 @@ func CreateSubscription(ctx context.Context, tx *postgres.Tx, input Subscription
 	if err != nil {
 		return subscription, fmt.Errorf("insert subscription %q: %w", input.ExternalID, err)
 	}
+	if plan.LineType.IsBilled() {
+		if err := tx.UpsertBillingPeriod(ctx, subscription.ID, input.PeriodEndDate); err != nil {
+			return subscription, fmt.Errorf("store billing period of subscription %q: %w", input.ExternalID, err)
+		}
+	}
 	periodStart := calendar.EndOfDay(input.PeriodEndDate.AddDate(0, 0, -int(plan.PeriodDays)))
 	if err := AddPlanBundles(ctx, tx, subscription.ID, plan, periodStart, calendar.EndOfDay(input.PeriodEndDate)); err != nil {
 		return subscription, err

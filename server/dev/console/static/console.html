@@ -37,6 +37,36 @@
           </div>
           <output class="muted"></output>
         </form>
+        <form class="card" action="/control/usage">
+          <h2>Usage</h2>
+          <div class="row">
+            <label>Number (9 digits) <input name="msisdn" value="790000101" /></label>
+            <label>Kind (data, minutes, sms) <input name="kind" value="data" /></label>
+          </div>
+          <div class="row">
+            <label>Quantity <input name="quantity" type="number" value="500" /></label>
+            <label
+              >Unit price in fils <input name="unitPriceFils" type="number" value="10"
+            /></label>
+            <button>Record</button>
+          </div>
+          <output class="muted"></output>
+        </form>
+        <form class="card" action="/control/gifts">
+          <h2>Incoming gift</h2>
+          <div class="row">
+            <label>Number (9 digits) <input name="msisdn" value="790000101" /></label>
+            <label
+              >Type (credit, bill, subscription, data) <input name="giftType" value="credit"
+            /></label>
+          </div>
+          <div class="row">
+            <label>Amount in fils <input name="amountFils" type="number" value="2000" /></label>
+            <label>Data in MB <input name="dataMB" type="number" value="500" /></label>
+            <button>Send</button>
+          </div>
+          <output class="muted"></output>
+        </form>
         <form class="card" action="/control/vouchers">
           <h2>New voucher</h2>
           <div class="row">
