@@ -1,5 +1,6 @@
 import type { DeviceAdapters } from '@/device/adapters';
 import { FakePushService } from './fakePushService';
+import { createFakeLocation } from './fakeLocation';
 
 export function createFakeDevice(): DeviceAdapters {
   let storedToken: string | null = null;
@@ -12,6 +13,7 @@ export function createFakeDevice(): DeviceAdapters {
     layoutDirection: { isRtl: () => false, reloadWithDirection: jest.fn() },
     pushService: new FakePushService(),
     systemAppearance: { setMode: jest.fn() },
+    location: createFakeLocation(),
     tokenStorage: {
       readToken: async () => storedToken,
       writeToken: async token => void (storedToken = token),

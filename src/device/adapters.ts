@@ -4,6 +4,7 @@ import type { AppSwitcherPrivacy, Biometrics } from './biometrics';
 import type { Documents } from './documents';
 import type { PushService } from './pushService';
 import type { SystemAppearance } from './systemAppearance';
+import type { LocationProvider } from './location';
 
 /** What a browser lacks. Each entry point passes its own implementations to `registerApp`. */
 export interface DeviceAdapters {
@@ -15,6 +16,7 @@ export interface DeviceAdapters {
   layoutDirection: LayoutDirection;
   pushService: PushService;
   systemAppearance: SystemAppearance;
+  location: LocationProvider;
   tokenStorage: TokenStorage;
 }
 

@@ -7,6 +7,7 @@ import { documents } from './documents';
 import { layoutDirection } from './layoutDirection';
 import { pushService } from './pushService';
 import { systemAppearance } from './systemAppearance';
+import { location } from './location';
 import { tokenStorage } from './tokenStorage';
 
 export const browserAdapters: DeviceAdapters = {
@@ -18,5 +19,6 @@ export const browserAdapters: DeviceAdapters = {
   layoutDirection,
   pushService,
   systemAppearance,
+  location,
   tokenStorage,
 };

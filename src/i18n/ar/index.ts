@@ -11,4 +11,5 @@ export { notifications } from './notifications';
 export { recharge } from './recharge';
 export { settings } from './settings';
 export { shell } from './shell';
+export { stores } from './stores';
 export { transactions } from './transactions';
