@@ -97,6 +97,10 @@ export type ActionKey = keyof typeof definitions;
 /** Serves Search, the shortcut bar, More and deep links. Texts are under `actions.KEY`. */
 export const ACTION_REGISTRY: Record<ActionKey, ActionDefinition> = definitions;
 
+export function isActionKey(key: string): key is ActionKey {
+  return Object.keys(ACTION_REGISTRY).includes(key);
+}
+
 export function appliesToLineType(key: ActionKey, lineType: LineType | undefined): boolean {
   const { lineTypes } = ACTION_REGISTRY[key];
   return !lineTypes || (lineType !== undefined && lineTypes.includes(lineType));

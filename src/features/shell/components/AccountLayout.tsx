@@ -8,12 +8,14 @@ import { useHomeQuery } from '@/data/queries/home';
 import { useSessionStore } from '@/data/session';
 import { CheckoutHost } from '@/features/checkout';
 import { BiometricLoginOffer } from '@/features/lock';
+import { usePendingLink } from '@/navigation/systemLinks';
 
 export function AccountLayout() {
   const session = useSessionStore(state => state.session);
   const isOnline = useIsOnline();
   // Every screen reads the lines from this query's cache.
   useHomeQuery();
+  usePendingLink();
 
   useEffect(() => {
     if (!session || !isOnline) return;
