@@ -1,12 +1,16 @@
 package account
 
 import (
+	"bytes"
+	"context"
+	"fmt"
 	"net/mail"
 	"strings"
 	"unicode/utf8"
 
 	"golang.org/x/crypto/bcrypt"
 
+	"sila/server/internal/postgres"
 	"sila/server/internal/problem"
 )
 
@@ -50,4 +54,17 @@ func (s *Service) matchesPassword(passwordHash []byte, password string) bool {
 		return false
 	}
 	return bcrypt.CompareHashAndPassword(passwordHash, []byte(password)) == nil
+}
+
+// lockVerifiedUser locks a user whose password has matched. It refuses if the password changed
+// during the bcrypt comparison, which runs outside the transaction.
+func lockVerifiedUser(ctx context.Context, tx *postgres.Tx, user postgres.User) error {
+	lockedUser, err := tx.LockUser(ctx, user.ID)
+	if err != nil && !postgres.IsNoRows(err) {
+		return fmt.Errorf("lock user %s: %w", user.ID, err)
+	}
+	if !bytes.Equal(lockedUser.PasswordHash, user.PasswordHash) {
+		return errCredentialsIncorrect
+	}
+	return nil
 }

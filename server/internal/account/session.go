@@ -1,7 +1,6 @@
 package account
 
 import (
-	"bytes"
 	"context"
 	"fmt"
 	"time"
@@ -15,7 +14,8 @@ import (
 )
 
 const (
-	sessionIdleTimeout = 30 * 24 * time.Hour
+	// SessionIdleTimeout is how long a session lives without a request.
+	SessionIdleTimeout = 30 * 24 * time.Hour
 	// last_seen_at is written at most this often, so that reads stay reads.
 	lastSeenResolution = time.Hour
 )
@@ -53,13 +53,8 @@ func (s *Service) SignIn(ctx context.Context, emailInput, password, deviceName s
 
 	var authentication Authentication
 	err = s.DB.RunInTransaction(ctx, func(tx *postgres.Tx) error {
-		lockedUser, err := tx.LockUser(ctx, user.ID)
-		if err != nil && !postgres.IsNoRows(err) {
-			return fmt.Errorf("lock user %s: %w", user.ID, err)
-		}
-		// A password reset during the bcrypt comparison must not leave this session alive.
-		if !bytes.Equal(lockedUser.PasswordHash, user.PasswordHash) {
-			return errCredentialsIncorrect
+		if err := lockVerifiedUser(ctx, tx, user); err != nil {
+			return err
 		}
 		if authentication, err = s.createSession(ctx, tx, user, deviceName); err != nil {
 			return err
@@ -83,7 +78,7 @@ func (s *Service) AuthenticateToken(ctx context.Context, token string) (postgres
 		return postgres.Session{}, fmt.Errorf("get session %s: %w", sessionID, err)
 	}
 	idleTime := s.Now().Sub(session.LastSeenAt)
-	if idleTime >= sessionIdleTimeout {
+	if idleTime >= SessionIdleTimeout {
 		return postgres.Session{}, errSessionEnded
 	}
 	if idleTime >= lastSeenResolution {

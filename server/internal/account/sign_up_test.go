@@ -51,6 +51,17 @@ func TestSignUpKeepsThePasswordOfTheVerifiedAttempt(t *testing.T) {
 	assert.Equal(t, "credentials_incorrect", signIn(server, email, "second-password").DecodeProblem().Code)
 }
 
+func TestUnverifiedSignUpDoesNotReserveTheAddress(t *testing.T) {
+	t.Parallel()
+	server := apptest.StartServer(t)
+	firstID, firstCode := startSignUp(server, "first-password")
+	secondID, secondCode := startSignUp(server, "second-password")
+
+	apptest.Decode[api.Authentication](verifySignUp(server, secondID, secondCode))
+
+	assert.Equal(t, "email_registered", verifySignUp(server, firstID, firstCode).DecodeProblem().Code)
+}
+
 func TestSignUpWithRegisteredAddressSucceedsButMailsNoCode(t *testing.T) {
 	t.Parallel()
 	server := apptest.StartServer(t)

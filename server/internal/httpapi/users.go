@@ -21,6 +21,15 @@ func (h *Handlers) UpdateUser(ctx context.Context, request api.UpdateUserRequest
 	return api.UpdateUser200JSONResponse(toUser(profile)), err
 }
 
+func (h *Handlers) ChangePassword(ctx context.Context, request api.ChangePasswordRequestObject) (api.ChangePasswordResponseObject, error) {
+	err := h.Accounts.ChangePassword(ctx, getSession(ctx), request.Body.CurrentPassword, request.Body.NewPassword)
+	return api.ChangePassword204Response{}, err
+}
+
+func (h *Handlers) DeleteUser(ctx context.Context, request api.DeleteUserRequestObject) (api.DeleteUserResponseObject, error) {
+	return api.DeleteUser204Response{}, h.Accounts.DeleteUser(ctx, getUserID(ctx), request.Body.Password)
+}
+
 func toUser(profile account.Profile) api.User {
 	return api.User{
 		ID:               profile.ID,

@@ -1,4 +1,4 @@
-// Package notification stores the inbox.
+// Package notification stores the inbox, creates reminders and sends pushes and emails.
 package notification
 
 import (
@@ -7,6 +7,7 @@ import (
 	"time"
 
 	"github.com/google/uuid"
+	"github.com/samber/lo"
 
 	"sila/server/internal/events"
 	"sila/server/internal/i18n"
@@ -15,9 +16,12 @@ import (
 
 // Service implements the notification operations.
 type Service struct {
-	DB     *postgres.Database
-	Now    func() time.Time
-	Events *events.Publisher
+	DB       *postgres.Database
+	Now      func() time.Time
+	Events   *events.Publisher
+	Sessions SessionLister
+	Webhook  EventSender
+	Mailer   Mailer
 }
 
 // Draft describes a notification with the messages "notification.NAME.title" and ".body".
@@ -29,14 +33,21 @@ type Draft struct {
 	SubscriptionID uuid.UUID
 	Params         i18n.Params
 	Link           string
+	// ActorID is the user who caused the notification, if any. NotifyLinkedUser skips that user.
+	ActorID *uuid.UUID
 }
 
-// NotifyUser stores draft once, unless the user has muted its category.
+func (draft Draft) renderTexts() (title, body i18n.Text) {
+	prefix := "notification." + draft.Name
+	return i18n.TranslateAll(prefix+".title", draft.Params), i18n.TranslateAll(prefix+".body", draft.Params)
+}
+
+// NotifyUser stores and pushes draft once, unless the user has muted its category.
 func (s *Service) NotifyUser(ctx context.Context, tx *postgres.Tx, userID uuid.UUID, draft Draft) error {
-	title := i18n.TranslateAll("notification."+draft.Name+".title", draft.Params)
-	body := i18n.TranslateAll("notification."+draft.Name+".body", draft.Params)
-	rowCount, err := tx.InsertNotification(ctx, postgres.InsertNotificationParams{
-		ID:               postgres.NewID(),
+	notificationID := postgres.NewID()
+	title, body := draft.renderTexts()
+	hasPushToken, err := tx.InsertNotification(ctx, postgres.InsertNotificationParams{
+		ID:               notificationID,
 		UserID:           userID,
 		DeduplicationKey: draft.Name + ":" + draft.Subject,
 		Category:         draft.Category,
@@ -48,19 +59,23 @@ func (s *Service) NotifyUser(ctx context.Context, tx *postgres.Tx, userID uuid.U
 		Link:             draft.Link,
 		CreatedAt:        s.Now(),
 	})
+	if postgres.IsNoRows(err) {
+		return nil
+	}
 	if err != nil {
 		return fmt.Errorf("insert notification %s for user %s: %w", draft.Name, userID, err)
 	}
-	if rowCount > 0 {
-		s.Events.PublishChange(tx, userID, events.Notifications)
+	s.Events.PublishChange(tx, userID, events.Notifications)
+	if !hasPushToken {
+		return nil
 	}
-	return nil
+	return SendPushJob.Enqueue(ctx, tx, notificationID, s.Now())
 }
 
 // NotifyLinkedUser notifies the user who has linked draft.SubscriptionID, if there is one.
 func (s *Service) NotifyLinkedUser(ctx context.Context, tx *postgres.Tx, draft Draft) error {
 	userID, isLinked, err := findLinkedUser(ctx, tx, draft.SubscriptionID)
-	if err != nil || !isLinked {
+	if err != nil || !isLinked || userID == lo.FromPtr(draft.ActorID) {
 		return err
 	}
 	return s.NotifyUser(ctx, tx, userID, draft)

@@ -49,3 +49,16 @@ DELETE FROM sessions WHERE user_id = $1 AND id = $2;
 
 -- name: DeleteOtherSessions :many
 DELETE FROM sessions WHERE user_id = @user_id AND id <> @kept_session_id RETURNING id;
+
+-- name: ListActiveSessions :many
+SELECT * FROM sessions WHERE user_id = @user_id AND last_seen_at > @seen_after
+ORDER BY last_seen_at DESC, id DESC;
+
+-- name: ClearPushToken :exec
+UPDATE sessions SET push_platform = NULL, push_token = NULL WHERE push_token = @push_token::text;
+
+-- name: SetSessionPushToken :exec
+UPDATE sessions SET push_platform = $2, push_token = $3 WHERE id = $1;
+
+-- name: DeleteUser :exec
+DELETE FROM users WHERE id = $1;
