@@ -17,3 +17,11 @@ CREATE TABLE notifications (
 );
 CREATE INDEX ON notifications (user_id, created_at, id);
 CREATE INDEX notifications_unread ON notifications (user_id) WHERE read_at IS NULL;
+
+-- One row for each day whose reminders have started.
+CREATE TABLE reminder_runs (run_date date PRIMARY KEY);
+
+-- Reminders read these in keyset batches.
+CREATE INDEX invoices_due ON invoices (due_date, id) WHERE paid_fils < amount_fils;
+CREATE INDEX ON subscriptions (expiry_date, id) WHERE expiry_date IS NOT NULL;
+CREATE INDEX ON subscriptions (debt_due_date, id) WHERE debt_due_date IS NOT NULL;

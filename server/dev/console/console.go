@@ -34,6 +34,7 @@ func RegisterRoutes(factory fixture.Factory, instructions string) {
 	routes.POST("/external-payments", handleJSON(control.createExternalPayment))
 	routes.POST("/invoices", handleJSON(control.createInvoice))
 	routes.POST("/modes", handleJSON(control.setModes))
+	routes.POST("/reminders", handleJSON(control.sendReminders))
 	routes.POST("/subscribers", handleJSON(control.createSubscriber))
 	routes.POST("/subscriptions", handleJSON(control.createSubscription))
 	routes.POST("/vouchers", handleJSON(control.createVoucher))

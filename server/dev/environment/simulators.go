@@ -17,6 +17,7 @@ import (
 	"sila/server/dev/simulator/messaging"
 	"sila/server/dev/simulator/productorder"
 	"sila/server/dev/simulator/storage"
+	"sila/server/dev/simulator/webhook"
 )
 
 const developmentSecret = "development-secret-never-use-in-production"
@@ -29,6 +30,7 @@ type Simulators struct {
 	Gateway  *gateway.Simulator
 	Ordering *productorder.Simulator
 	Storage  *storage.Simulator
+	Webhook  *webhook.Receiver
 
 	// Switches names the mode switch of each simulator for the console.
 	Switches map[string]*simulator.ModeSwitch
@@ -84,13 +86,16 @@ func NewSimulators(options Options, apiURL string, now func() time.Time) (*Simul
 	s.Engine.GET("/cgi-bin/sendsms", s.SMS.ReceiveSMS)
 	s.Gateway.RegisterRoutes(s.Engine.Group("/gateway"))
 	s.Ordering.RegisterRoutes(s.Engine.Group("/ordering"))
+	s.Webhook = &webhook.Receiver{Secret: developmentSecret, Now: now}
+	s.Webhook.RegisterRoutes(s.Engine.Group("/operator-webhook"))
 
 	s.Switches = map[string]*simulator.ModeSwitch{
-		"cards":  &s.Gateway.ModeSwitch,
-		"files":  &s.Storage.ModeSwitch,
-		"mail":   &s.Mail.ModeSwitch,
-		"orders": &s.Ordering.ModeSwitch,
-		"sms":    &s.SMS.ModeSwitch,
+		"cards":   &s.Gateway.ModeSwitch,
+		"files":   &s.Storage.ModeSwitch,
+		"mail":    &s.Mail.ModeSwitch,
+		"orders":  &s.Ordering.ModeSwitch,
+		"sms":     &s.SMS.ModeSwitch,
+		"webhook": &s.Webhook.ModeSwitch,
 	}
 	loopbackURL := getLoopbackURL(httpListener)
 	s.Settings = map[string]string{
@@ -110,6 +115,8 @@ func NewSimulators(options Options, apiURL string, now func() time.Time) (*Simul
 		"S3_SECRET_ACCESS_KEY":        developmentSecret,
 		"ORDERING_API_KEY":            developmentSecret,
 		"ORDERING_URL":                loopbackURL + "/ordering",
+		"OPERATOR_WEBHOOK_SECRET":     developmentSecret,
+		"OPERATOR_WEBHOOK_URL":        loopbackURL + "/operator-webhook",
 		"SESSION_SECRET":              developmentSecret,
 		"SHOP_URL":                    s.PublicURL + "/shop/",
 		"SMTP_HOST":                   "127.0.0.1",

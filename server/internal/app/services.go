@@ -12,6 +12,7 @@ import (
 	"sila/server/internal/mail"
 	"sila/server/internal/notification"
 	"sila/server/internal/objectstore"
+	"sila/server/internal/operatorwebhook"
 	"sila/server/internal/payment"
 	"sila/server/internal/sms"
 )
@@ -31,7 +32,14 @@ func (a *App) buildServices() {
 		BcryptCost:    settings.BcryptCost,
 		Limits:        settings.Limits,
 	}
-	a.Notifications = &notification.Service{DB: a.DB, Now: a.Now, Events: publisher}
+	a.Notifications = &notification.Service{
+		DB:       a.DB,
+		Now:      a.Now,
+		Events:   publisher,
+		Sessions: a.Accounts,
+		Webhook:  operatorwebhook.NewClient(settings.Webhook, a.Now),
+		Mailer:   mailer,
+	}
 	a.Payments = &payment.Service{
 		DB:             a.DB,
 		Now:            a.Now,

@@ -6,6 +6,8 @@ import (
 
 	"sila/server/internal/jobs"
 	"sila/server/internal/line"
+	"sila/server/internal/notification"
+	"sila/server/internal/operatorwebhook"
 	"sila/server/internal/outbox"
 	"sila/server/internal/payment"
 	"sila/server/internal/provisioning"
@@ -19,7 +21,12 @@ func (a *App) NewDispatcher() *outbox.Dispatcher {
 		Lease: a.Settings.Worker.OutboxLease,
 		Handlers: []outbox.Handler{
 			line.SendSMSJob.Bind(a.Lines.SendTextMessage),
+			notification.SendEmailJob.Bind(a.Notifications.SendEmail),
+			notification.SendPushJob.Bind(a.Notifications.SendPush),
+			notification.SendRemindersJob.Bind(a.Notifications.SendReminderBatch),
+			operatorwebhook.SendEventJob.Bind(a.Notifications.Webhook.SendEvent),
 			payment.RefundChargeJob.Bind(a.Payments.RefundCharge),
+			payment.SettleCardSetupJob.Bind(a.Payments.SettleCardSetup),
 			payment.SettleCardPaymentJob.Bind(a.Payments.SettleCardPayment),
 			provisioning.PollOrderJob.Bind(a.Orders.PollOrder),
 		},
@@ -35,6 +42,7 @@ func (a *App) RunWorker(ctx context.Context) error {
 		PeriodicJobs: []jobs.PeriodicJob{
 			{Name: "charge_recurring_services", Interval: time.Minute, Run: a.LineServices.ChargeRecurringServices},
 			{Name: "start_billing_periods", Interval: time.Minute, Run: a.Lines.StartBillingPeriods},
+			{Name: "start_reminders", Interval: time.Minute, Run: a.Notifications.StartDailyReminders},
 		},
 	}
 	return worker.Run(ctx)

@@ -34,6 +34,7 @@ type Config struct {
 	SMS            SMS
 	CardGateway    CardGateway
 	Ordering       Ordering
+	Webhook        OperatorWebhook
 	Limits         Limits
 	Worker         Worker
 }
@@ -81,6 +82,7 @@ type Limits struct {
 	LinkRequestsPerHour        int `env:"LIMIT_LINK_REQUESTS_PER_HOUR" envDefault:"20"`
 	QuotesPerMinute            int `env:"LIMIT_QUOTES_PER_MINUTE" envDefault:"60"`
 	PaymentsPerMinute          int `env:"LIMIT_PAYMENTS_PER_MINUTE" envDefault:"30"`
+	CardSetupsPerHour          int `env:"LIMIT_CARD_SETUPS_PER_HOUR" envDefault:"10"`
 	AnonymousPerIPPerMinute    int `env:"LIMIT_ANONYMOUS_PER_IP_PER_MINUTE" envDefault:"600"`
 }
 
@@ -100,6 +102,7 @@ func Parse(environment map[string]string) (Config, error) {
 		"SESSION_SECRET":              settings.SessionSecret,
 		"HASH_SECRET":                 settings.HashSecret,
 		"CARD_GATEWAY_WEBHOOK_SECRET": settings.CardGateway.WebhookSecret,
+		"OPERATOR_WEBHOOK_SECRET":     settings.Webhook.Secret,
 	}
 	for name, value := range secrets {
 		if len(value) < minSecretLength {

@@ -23,12 +23,17 @@ type Client struct {
 
 // New returns a client whose requests end after timeout.
 func New(baseURL, apiKey string, timeout time.Duration) *Client {
+	return &Client{baseURL: baseURL, apiKey: apiKey, httpClient: NewHTTPClient(timeout)}
+}
+
+// NewHTTPClient returns an HTTP client with a connection pool for one outside system.
+func NewHTTPClient(timeout time.Duration) *http.Client {
 	transport := &http.Transport{
 		Proxy:               http.ProxyFromEnvironment,
 		MaxIdleConnsPerHost: 64,
 		IdleConnTimeout:     time.Minute,
 	}
-	return &Client{baseURL: baseURL, apiKey: apiKey, httpClient: &http.Client{Transport: transport, Timeout: timeout}}
+	return &http.Client{Transport: transport, Timeout: timeout}
 }
 
 // Call sends requestBody, which may be nil, and decodes a 2xx response into responseBody.

@@ -12,6 +12,7 @@ import (
 	"github.com/google/uuid"
 	"github.com/samber/lo"
 
+	"sila/server/internal/operatorwebhook"
 	"sila/server/internal/postgres"
 	"sila/server/internal/secret"
 )
@@ -28,6 +29,8 @@ type Journal struct {
 	Subscription postgres.Subscription
 	// Recipient is the target of a sent gift, and nil for every other transaction.
 	Recipient *postgres.Subscription
+	// IsSettling is true from MarkSucceeded or MarkFailed until Save.
+	IsSettling bool
 }
 
 // CreateJournal inserts a pending transaction on a subscription that the caller has locked. It
@@ -86,6 +89,7 @@ func (j *Journal) MarkSucceeded() {
 	j.Transaction.Status = postgres.TransactionStatusSucceeded
 	j.Transaction.FundedAt = lo.CoalesceOrEmpty(j.Transaction.FundedAt, &j.Now)
 	j.Transaction.SettledAt = &j.Now
+	j.IsSettling = true
 }
 
 // MarkFailed gives the transaction its final status, with the message "failure.CODE". Save stores it.
@@ -93,9 +97,11 @@ func (j *Journal) MarkFailed(failureCode string) {
 	j.Transaction.Status = postgres.TransactionStatusFailed
 	j.Transaction.FailureCode = &failureCode
 	j.Transaction.SettledAt = &j.Now
+	j.IsSettling = true
 }
 
-// Save writes the mutable fields of the transaction row.
+// Save writes the mutable fields of the transaction row, and reports a new final status to the
+// operator.
 func (j *Journal) Save(ctx context.Context) error {
 	transaction := j.Transaction
 	err := j.Tx.UpdateTransaction(ctx, postgres.UpdateTransactionParams{
@@ -117,7 +123,13 @@ func (j *Journal) Save(ctx context.Context) error {
 	if err != nil {
 		return fmt.Errorf("update transaction %s: %w", transaction.ID, err)
 	}
-	return nil
+	wasSettling := j.IsSettling
+	j.IsSettling = false
+	// Opening balances come from the operator's own import.
+	if !wasSettling || transaction.Type == postgres.TransactionTypeOpeningBalance {
+		return nil
+	}
+	return operatorwebhook.SendEventJob.Enqueue(ctx, j.Tx, operatorwebhook.NewTransactionEvent(transaction, j.Subscription), j.Now)
 }
 
 func generateReference() string {

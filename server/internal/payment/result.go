@@ -12,6 +12,11 @@ import (
 
 // SaveTransaction stores a new or changed transaction and tells its payer and its linked user.
 func (s *Service) SaveTransaction(ctx context.Context, journal *ledger.Journal) error {
+	if journal.IsSettling {
+		if err := s.announceSettlement(ctx, journal); err != nil {
+			return err
+		}
+	}
 	if err := journal.Save(ctx); err != nil {
 		return err
 	}

@@ -67,6 +67,14 @@
           </div>
           <output class="muted"></output>
         </form>
+        <form class="card" action="/control/reminders">
+          <h2>Notifications</h2>
+          <div class="row">
+            <button>Send today's reminders</button>
+            <a href="/operator-webhook">Webhook events</a>
+          </div>
+          <output class="muted"></output>
+        </form>
         <form class="card" action="/control/vouchers">
           <h2>New voucher</h2>
           <div class="row">
