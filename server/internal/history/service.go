@@ -31,6 +31,25 @@ func (s *Service) GetEntry(ctx context.Context, userID, transactionID uuid.UUID)
 	return NewEntry(row.Transaction, userID, row.LineID), nil
 }
 
+// Detail is an entry with the invoices that it paid or, for a refund, reopened.
+type Detail struct {
+	Entry
+	AppliedInvoices []postgres.ListAppliedInvoicesRow
+}
+
+// GetDetail returns one transaction that the user may see, with the invoices of the user's lines.
+func (s *Service) GetDetail(ctx context.Context, userID, transactionID uuid.UUID) (Detail, error) {
+	entry, err := s.GetEntry(ctx, userID, transactionID)
+	if err != nil {
+		return Detail{}, err
+	}
+	invoices, err := s.DB.ListAppliedInvoices(ctx, userID, transactionID)
+	if err != nil {
+		return Detail{}, fmt.Errorf("list invoices of transaction %s: %w", transactionID, err)
+	}
+	return Detail{Entry: entry, AppliedInvoices: invoices}, nil
+}
+
 // GetEntryByIdempotencyKey returns the transaction that the user created with key.
 func (s *Service) GetEntryByIdempotencyKey(ctx context.Context, userID, key uuid.UUID) (Entry, error) {
 	transaction, err := s.DB.GetTransactionByIdempotencyKey(ctx, userID, key)

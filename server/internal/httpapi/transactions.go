@@ -6,16 +6,25 @@ import (
 	"sila/server/api"
 	"sila/server/internal/history"
 	"sila/server/internal/payment"
+	"sila/server/internal/postgres"
 )
 
 func (h *Handlers) GetTransaction(ctx context.Context, request api.GetTransactionRequestObject) (api.GetTransactionResponseObject, error) {
-	entry, err := h.History.GetEntry(ctx, getUserID(ctx), request.ID)
-	return api.GetTransaction200JSONResponse(toTransaction(entry)), err
+	detail, err := h.History.GetDetail(ctx, getUserID(ctx), request.ID)
+	transaction := toTransaction(detail.Entry)
+	if len(detail.AppliedInvoices) > 0 {
+		transaction.AppliedInvoices = new(mapSlice(detail.AppliedInvoices, toAppliedInvoice))
+	}
+	return api.GetTransaction200JSONResponse(transaction), err
 }
 
 func (h *Handlers) GetTransactionByKey(ctx context.Context, request api.GetTransactionByKeyRequestObject) (api.GetTransactionByKeyResponseObject, error) {
 	entry, err := h.History.GetEntryByIdempotencyKey(ctx, getUserID(ctx), request.ID)
 	return api.GetTransactionByKey200JSONResponse(toTransaction(entry)), err
+}
+
+func toAppliedInvoice(row postgres.ListAppliedInvoicesRow) api.AppliedInvoice {
+	return api.AppliedInvoice{ID: row.ID, Number: row.Number, Month: row.PeriodStart.Format(monthLayout), AppliedFils: row.AppliedFils}
 }
 
 func toTransaction(entry history.Entry) api.Transaction {

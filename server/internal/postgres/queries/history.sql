@@ -25,3 +25,19 @@ WHERE t.id = ANY(ARRAY(
     ORDER BY candidates.created_at DESC, candidates.id DESC LIMIT 5
 ))
 ORDER BY t.created_at DESC, t.id DESC;
+
+-- name: ListHistoryLines :many
+SELECT l.id, l.subscription_id, l.nickname, s.msisdn
+FROM lines l
+JOIN subscriptions s ON s.id = l.subscription_id
+WHERE l.user_id = $1;
+
+-- name: ListAppliedInvoices :many
+-- The join with lines hides the invoices of an unlinked number. A refund's entries are negative.
+SELECT i.id, i.number, i.period_start, abs(sum(e.amount_fils))::bigint AS applied_fils
+FROM ledger_entries e
+JOIN invoices i ON i.id = e.invoice_id
+JOIN lines l ON l.subscription_id = i.subscription_id AND l.user_id = @user_id
+WHERE e.transaction_id = @transaction_id
+GROUP BY i.id
+ORDER BY i.period_start;
