@@ -1,23 +1,23 @@
 import type { ReactNode } from 'react';
+import { Pressable } from 'react-native';
 
 import type { Line, Transaction } from '@/data/api/schema';
 import { Column, Row } from '@/design-system/layout';
-import { formatMsisdn } from '@/domain/lines/msisdn';
 import { joinParts } from '@/domain/text/bidi';
-import { t } from '@/i18n';
 import { formatRecentDay } from '@/i18n/dates';
 import { AmountText } from '../AmountText';
 import { getLineName } from '../lines/lineLabels';
 import { ListItem } from '../ListItem';
-import { StatusTag } from '../StatusTag';
 import { TintedIcon } from '../TintedIcon';
 import {
+  describeCounterpart,
   describePaymentMethod,
   getBalanceDirection,
+  getDisplayStatus,
   getTransactionTitle,
-  STATUS_TONES,
   TRANSACTION_ICONS,
 } from './transactionLabels';
+import { TransactionStatusTag } from './TransactionStatusTag';
 
 interface TransactionItemProps {
   transaction: Transaction;
@@ -42,10 +42,18 @@ export function TransactionItem({ transaction, lines, onPress, action }: Transac
         />
       </Column>
       <Column align="flex-end" gap={2}>
-        <TransactionAmount transaction={transaction} />
-        {status !== 'succeeded' && (
-          <StatusTag tone={STATUS_TONES[status]} label={t(`transactions.statuses.${status}`)} />
-        )}
+        {/* Extends the row's touch target without adding a second button for a screen reader. */}
+        <Pressable
+          accessible={false}
+          tabIndex={-1}
+          onPress={onPress}
+          style={{ alignItems: 'flex-end', gap: 2 }}
+        >
+          <TransactionAmount transaction={transaction} />
+          {getDisplayStatus(transaction) !== 'succeeded' && (
+            <TransactionStatusTag transaction={transaction} />
+          )}
+        </Pressable>
         {action}
       </Column>
     </Row>
@@ -80,14 +88,6 @@ function buildSubtitle(transaction: Transaction, lines: Line[]): string {
   return joinParts(
     formatRecentDay(transaction.createdAt),
     line && lines.length > 1 && getLineName(line),
-    describeCounterpart(transaction),
+    describeCounterpart(transaction) ?? describePaymentMethod(transaction),
   );
-}
-
-function describeCounterpart(transaction: Transaction): string | undefined {
-  const { senderMsisdn, targetMsisdn, lineId, type } = transaction;
-  if (senderMsisdn) return t('transactions.fromNumber', { number: formatMsisdn(senderMsisdn) });
-  if (!lineId || type === 'gift_sent')
-    return t('transactions.toNumber', { number: formatMsisdn(targetMsisdn) });
-  return describePaymentMethod(transaction);
 }

@@ -1,22 +1,28 @@
 import type { LucideIcon } from 'lucide-react-native';
+import Check from 'lucide-react-native/icons/check';
 import Gauge from 'lucide-react-native/icons/gauge';
 import Gift from 'lucide-react-native/icons/gift';
+import Hourglass from 'lucide-react-native/icons/hourglass';
 import Layers from 'lucide-react-native/icons/layers';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import Wallet from 'lucide-react-native/icons/wallet';
+import X from 'lucide-react-native/icons/x';
 import Zap from 'lucide-react-native/icons/zap';
 
 import type {
+  AppliedInvoice,
   CardSummary,
   Transaction,
   TransactionStatus,
   TransactionType,
 } from '@/data/api/schema';
 import type { Tone } from '@/design-system/colors';
+import { formatMsisdn } from '@/domain/lines/msisdn';
 import { isolateLtr } from '@/domain/text/bidi';
 import { localizeText, t } from '@/i18n';
+import { formatWithPattern } from '@/i18n/dates';
 import { formatDataSize } from '@/i18n/quantities';
 
 export const TRANSACTION_ICONS: Record<TransactionType, { icon: LucideIcon; tone: Tone }> = {
@@ -32,11 +38,38 @@ export const TRANSACTION_ICONS: Record<TransactionType, { icon: LucideIcon; tone
   opening_balance: { icon: Wallet, tone: 'neutral' },
 };
 
-export const STATUS_TONES: Record<TransactionStatus, Tone> = {
-  pending: 'warning',
-  succeeded: 'primary',
-  failed: 'error',
+export type DisplayStatus = TransactionStatus | 'refunded';
+
+export const STATUS_ICONS: Record<DisplayStatus, { icon: LucideIcon; tone: Tone }> = {
+  pending: { icon: Hourglass, tone: 'warning' },
+  succeeded: { icon: Check, tone: 'primary' },
+  failed: { icon: X, tone: 'error' },
+  refunded: { icon: Undo2, tone: 'info' },
 };
+
+export function getDisplayStatus({ status, refundTransactionId }: Transaction): DisplayStatus {
+  return status === 'succeeded' && refundTransactionId ? 'refunded' : status;
+}
+
+/** Why the transaction failed and, where that is so, that no money was taken. */
+export function describeFailure({ failureReason, fundedAt }: Transaction): string | undefined {
+  if (!failureReason) return undefined;
+  const reason = localizeText(failureReason);
+  return fundedAt ? reason : `${reason} ${t('checkout.notCharged')}`;
+}
+
+export function getAppliedInvoiceTitle({ month }: AppliedInvoice): string {
+  return t('transactions.monthInvoice', { month: formatWithPattern(month, 'MMMM YYYY') });
+}
+
+/** "to 079 000 0101" or "from 079 000 0101", when another number takes part. */
+export function describeCounterpart(transaction: Transaction): string | undefined {
+  const { senderMsisdn, targetMsisdn, lineId, type } = transaction;
+  if (senderMsisdn) return t('transactions.fromNumber', { number: formatMsisdn(senderMsisdn) });
+  if (lineId && type !== 'gift_sent') return undefined;
+  const number = formatMsisdn(targetMsisdn);
+  return t(type === 'refund' ? 'transactions.fromNumber' : 'transactions.toNumber', { number });
+}
 
 export function formatCard(card: CardSummary): string {
   return isolateLtr(`${card.brand}\u00a0${card.last4}`);

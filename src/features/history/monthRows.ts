@@ -1,7 +1,6 @@
 import type { Transaction } from '@/data/api/schema';
+import { MONTH_FORMAT } from '@/domain/history/periods';
 import { toAmmanTime } from '@/domain/time/calendar';
-
-export const MONTH_FORMAT = 'YYYY-MM';
 
 export type MonthRow =
   | { kind: 'heading'; key: string; month: string }

@@ -1,5 +1,6 @@
 export const history = {
   title: 'السجل',
+  viewInHistory: 'عرض في السجل',
   search: 'البحث في السجل',
   closeSearch: 'إغلاق البحث',
   searchPlaceholder: 'رقم مرجعي أو رقم هاتف أو مبلغ',
@@ -12,14 +13,6 @@ export const history = {
   noResultsMessage: 'جرّب فترة أطول أو خيارات تصفية أقل.',
   noSearchResultsMessage: 'ابحث برقم مرجعي أو رقم هاتف أو مبلغ، مثل 5.5.',
   clearFilters: 'عرض كل العمليات',
-  transactionCount: {
-    zero: 'لا توجد عمليات',
-    one: 'عملية واحدة',
-    two: 'عمليتان',
-    few: '{{count}} عمليات',
-    many: '{{count}} عملية',
-    other: '{{count}} عملية',
-  },
   totals: {
     paidFils: 'المدفوع',
     fromBalanceFils: 'من الرصيد',
@@ -93,13 +86,10 @@ export const history = {
     notFoundTitle: 'هذه العملية غير موجودة',
     notFoundMessage: 'قد تكون لخط لم يعد في حسابك.',
     openHistory: 'فتح السجل',
-    related: 'عمليات وفواتير مرتبطة',
-    invoice: 'فاتورة {{month}}',
     viewInvoice: 'عرض الفاتورة',
     viewRefund: 'عرض المبلغ المسترد',
     viewOriginal: 'عرض الدفعة الأصلية',
     addToAssistant: 'إضافة إلى المساعد الصوتي',
-    receipt: 'الإيصال',
   },
   timeline: {
     requested: 'تم استلام الطلب',

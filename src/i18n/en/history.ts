@@ -1,5 +1,6 @@
 export const history = {
   title: 'History',
+  viewInHistory: 'View in History',
   search: 'Search history',
   closeSearch: 'Close search',
   searchPlaceholder: 'Reference, number or amount',
@@ -12,16 +13,12 @@ export const history = {
   noResultsMessage: 'Try a longer period or fewer filters.',
   noSearchResultsMessage: 'Search by a reference, a phone number or an amount, like 5.5.',
   clearFilters: 'Show all transactions',
-  transactionCount: {
-    one: '1 transaction',
-    other: '{{count}} transactions',
-  },
   totals: {
     paidFils: 'Paid',
     fromBalanceFils: 'From balance',
     count: 'Transactions',
     failed: "The totals didn't load.",
-    note: '"Paid" is what you paid by card, by voucher or at a store or bank. "From balance" is what your lines then spent, so the two are not added. Failed, pending and refunded transactions are in neither.',
+    note: '"Paid" is what was paid by card, by voucher or at a store or bank. "From balance" is what your lines then spent, so the two are not added. Failed, pending and refunded transactions are in neither.',
   },
   chart: {
     title: 'Monthly spending',
@@ -89,13 +86,10 @@ export const history = {
     notFoundTitle: "This transaction isn't here",
     notFoundMessage: 'It may belong to a line that is no longer in your account.',
     openHistory: 'Open History',
-    related: 'Related',
-    invoice: '{{month}} bill',
     viewInvoice: 'View the bill',
     viewRefund: 'View the refund',
     viewOriginal: 'View the original payment',
     addToAssistant: 'Add to voice assistant',
-    receipt: 'Receipt',
   },
   timeline: {
     requested: 'Requested',

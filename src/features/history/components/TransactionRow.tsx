@@ -24,7 +24,7 @@ export function TransactionRow({ transaction, lines, isFirst, isLast }: Transact
         transaction={transaction}
         lines={lines}
         action={<RepeatButton transaction={transaction} />}
-        onPress={() => router.push(`/transactions/${transaction.id}`)}
+        onPress={() => router.navigate(`/transactions/${transaction.id}`)}
       />
     </View>
   );

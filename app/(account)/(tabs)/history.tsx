@@ -1,0 +1,3 @@
+import { HistoryTabScreen } from '@/features/history';
+
+export default HistoryTabScreen;

@@ -1,0 +1,3 @@
+import { TransactionScreen } from '@/features/history';
+
+export default TransactionScreen;
