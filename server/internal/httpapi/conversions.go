@@ -9,6 +9,9 @@ import (
 	"sila/server/internal/i18n"
 )
 
+// monthLayout formats the API's Month.
+const monthLayout = "2006-01"
+
 // mapSlice never returns nil, so an empty list is encoded as [].
 func mapSlice[From, To any](items []From, convert func(From) To) []To {
 	converted := make([]To, len(items))

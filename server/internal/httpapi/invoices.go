@@ -10,8 +10,6 @@ import (
 	"sila/server/internal/invoice"
 )
 
-const invoiceMonthLayout = "2006-01"
-
 func (h *Handlers) ListInvoices(ctx context.Context, request api.ListInvoicesRequestObject) (api.ListInvoicesResponseObject, error) {
 	summaries, err := h.Invoices.ListSummaries(ctx, getUserID(ctx), request.ID)
 	return api.ListInvoices200JSONResponse(mapSlice(summaries, toInvoice)), err
@@ -26,7 +24,7 @@ func (h *Handlers) GetInvoice(ctx context.Context, request api.GetInvoiceRequest
 	}
 	if diff := detail.Diff; diff != nil {
 		response.Diff = &api.InvoiceDiff{
-			PreviousMonth:  diff.PreviousPeriodStart.Format(invoiceMonthLayout),
+			PreviousMonth:  diff.PreviousPeriodStart.Format(monthLayout),
 			DifferenceFils: diff.DifferenceFils,
 			Changes:        mapSlice(diff.Changes, toInvoiceItemChange),
 		}
@@ -44,7 +42,7 @@ func toInvoice(summary invoice.Summary) api.Invoice {
 		ID:            summary.ID,
 		LineID:        summary.LineID,
 		Number:        summary.Number,
-		Month:         summary.PeriodStart.Format(invoiceMonthLayout),
+		Month:         summary.PeriodStart.Format(monthLayout),
 		PeriodStart:   types.Date{Time: summary.PeriodStart},
 		PeriodEnd:     types.Date{Time: summary.PeriodEnd},
 		DueDate:       types.Date{Time: summary.DueDate},

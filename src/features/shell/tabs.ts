@@ -1,4 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
+import History from 'lucide-react-native/icons/history';
 import House from 'lucide-react-native/icons/house';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 
@@ -15,5 +16,11 @@ interface TabDefinition {
 
 export const TABS: TabDefinition[] = [
   { routeName: 'index', icon: House, labelKey: 'shell.tabs.home' },
+  {
+    routeName: 'history',
+    icon: History,
+    labelKey: 'shell.tabs.history',
+    lineTypes: ['prepaid', '4g'],
+  },
   { routeName: 'more', icon: LayoutGrid, labelKey: 'shell.tabs.more' },
 ];

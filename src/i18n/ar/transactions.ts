@@ -15,6 +15,7 @@ export const transactions = {
     pending: 'قيد التنفيذ',
     succeeded: 'ناجحة',
     failed: 'لم تتم',
+    refunded: 'مستردة',
   },
   methods: {
     card: 'بطاقة بنكية',
@@ -42,4 +43,18 @@ export const transactions = {
   reference: 'الرقم المرجعي',
   copyReference: 'نسخ الرقم المرجعي {{reference}}',
   referenceCopied: 'تم نسخ الرقم المرجعي',
+  status: 'الحالة',
+  line: 'الخط',
+  number: 'الرقم',
+  recipient: 'إلى',
+  sender: 'من',
+  monthInvoice: 'فاتورة {{month}}',
+  receipt: {
+    title: 'إيصال',
+    recordTitle: 'تفاصيل العملية',
+    share: 'مشاركة الإيصال',
+    shareRecord: 'مشاركة التفاصيل',
+    amounts: 'المبالغ بالدينار الأردني',
+    invoices: 'الفواتير',
+  },
 };

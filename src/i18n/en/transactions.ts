@@ -15,6 +15,7 @@ export const transactions = {
     pending: 'Pending',
     succeeded: 'Successful',
     failed: 'Failed',
+    refunded: 'Refunded',
   },
   methods: {
     card: 'Card',
@@ -42,4 +43,18 @@ export const transactions = {
   reference: 'Reference',
   copyReference: 'Copy reference {{reference}}',
   referenceCopied: 'Reference copied',
+  status: 'Status',
+  line: 'Line',
+  number: 'Number',
+  recipient: 'To',
+  sender: 'From',
+  monthInvoice: '{{month}} bill',
+  receipt: {
+    title: 'Receipt',
+    recordTitle: 'Transaction details',
+    share: 'Share receipt',
+    shareRecord: 'Share details',
+    amounts: 'Amounts in JOD',
+    invoices: 'Bills',
+  },
 };

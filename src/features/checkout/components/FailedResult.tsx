@@ -2,8 +2,9 @@ import CircleX from 'lucide-react-native/icons/circle-x';
 import { useState } from 'react';
 
 import { Button } from '@/components/Button';
+import { describeFailure } from '@/components/transactions/transactionLabels';
 import type { PaymentIntent, Transaction } from '@/data/api/schema';
-import { localizeText, t } from '@/i18n';
+import { t } from '@/i18n';
 import { navigateBack } from '@/navigation/stack';
 import { OtherMethodSheet } from './OtherMethodSheet';
 import { ResultLayout } from './ResultLayout';
@@ -16,14 +17,13 @@ export function FailedResult({
   intent: PaymentIntent | undefined;
 }) {
   const [isChoosingMethod, setIsChoosingMethod] = useState(false);
-  const reason = transaction.failureReason ? localizeText(transaction.failureReason) : '';
   const wasCharged = transaction.fundedAt !== undefined;
   return (
     <ResultLayout
       icon={CircleX}
       tone="error"
       title={t('checkout.failedTitle')}
-      message={wasCharged ? reason : `${reason} ${t('checkout.notCharged')}`}
+      message={describeFailure(transaction) ?? ''}
       payment={transaction}
     >
       {intent && !wasCharged && (

@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 
@@ -23,6 +24,11 @@ export function PendingResult({
         message={t('checkout.notifyMessage')}
         payment={transaction}
       >
+        <Button
+          variant="secondary"
+          label={t('history.viewInHistory')}
+          onPress={() => router.replace('/transactions')}
+        />
         <Button label={t('common.done')} onPress={navigateBack} />
       </ResultLayout>
     );

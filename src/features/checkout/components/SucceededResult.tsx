@@ -5,6 +5,7 @@ import { ScreenLayout } from '@/components/ScreenLayout';
 import { Text } from '@/components/Text';
 import { listBreakdownRows } from '@/components/transactions/breakdownRows';
 import { ReferenceRow } from '@/components/transactions/ReferenceRow';
+import { ShareReceiptButton } from '@/components/transactions/ShareReceiptButton';
 import { useAnnouncement } from '@/components/useAnnouncement';
 import { ValueRow } from '@/components/ValueRow';
 import type { Transaction } from '@/data/api/schema';
@@ -21,8 +22,11 @@ export function SucceededResult({ transaction }: { transaction: Transaction }) {
   const title = getSuccessTitle(transaction);
   useAnnouncement(title);
   return (
-    <ScreenLayout footer={<Button label={t('common.done')} onPress={navigateBack} />}>
-      <Column align="center" gap={4} style={{ paddingTop: 32, paddingBottom: 8 }}>
+    <ScreenLayout
+      header={<ShareReceiptButton transaction={transaction} />}
+      footer={<Button label={t('common.done')} onPress={navigateBack} />}
+    >
+      <Column align="center" gap={4} style={{ paddingBottom: 8 }}>
         <SuccessMark />
         <Text role="heading" variant="heading" isCentered style={{ marginTop: 12 }}>
           {title}

@@ -1,5 +1,7 @@
+import { router } from 'expo-router';
 import History from 'lucide-react-native/icons/history';
 
+import { LinkButton } from '@/components/LinkButton';
 import { ListItem } from '@/components/ListItem';
 import { ListSection } from '@/components/ListSection';
 import { TintedIcon } from '@/components/TintedIcon';
@@ -16,7 +18,14 @@ export function RecentTransactions({
   lines: Line[];
 }) {
   return (
-    <ListSection title={t('home.recentActivity')}>
+    <ListSection
+      title={t('home.recentActivity')}
+      trailing={
+        transactions.length > 0 && (
+          <LinkButton label={t('common.seeAll')} onPress={() => router.navigate('/transactions')} />
+        )
+      }
+    >
       {transactions.length === 0 && (
         <ListItem
           leading={<TintedIcon icon={History} tone="neutral" />}
@@ -30,6 +39,7 @@ export function RecentTransactions({
           transaction={transaction}
           lines={lines}
           action={<RepeatButton transaction={transaction} />}
+          onPress={() => router.navigate(`/transactions/${transaction.id}`)}
         />
       ))}
     </ListSection>
