@@ -1,0 +1,3 @@
+import { OffersScreen } from '@/features/offers';
+
+export default OffersScreen;

@@ -1,0 +1,3 @@
+import { GiftsScreen } from '@/features/gifts';
+
+export default GiftsScreen;

@@ -1,0 +1,3 @@
+import { LineDetailScreen } from '@/features/lineDetail';
+
+export default LineDetailScreen;

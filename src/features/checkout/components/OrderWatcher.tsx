@@ -1,0 +1,28 @@
+import { useEffect } from 'react';
+import { showSnackbar } from '@/components/Snackbar';
+import type { Transaction } from '@/data/api/schema';
+import { localizeText, t } from '@/i18n';
+import { unwatchOrder } from '../checkoutStore';
+import { usePaymentProgress } from '../hooks/usePaymentProgress';
+
+/** Polls a gift or a service change that has no result screen, and announces its outcome. */
+export function OrderWatcher({ idempotencyKey }: { idempotencyKey: string }) {
+  const transaction = usePaymentProgress(idempotencyKey).query.data;
+
+  useEffect(() => {
+    if (!transaction || transaction.status === 'pending') return;
+    showSnackbar(describeOutcome(transaction));
+    unwatchOrder(idempotencyKey);
+  }, [idempotencyKey, transaction]);
+
+  return null;
+}
+
+function describeOutcome({ status, failureReason, serviceAction, label }: Transaction): string {
+  if (status === 'failed') {
+    return failureReason ? localizeText(failureReason) : t('checkout.failedTitle');
+  }
+  return serviceAction && label
+    ? t(`services.results.${serviceAction}`, { name: localizeText(label) })
+    : t('checkout.successTitles.gift_sent');
+}

@@ -1,0 +1,1 @@
+export { GiftsScreen } from './screens/GiftsScreen';

@@ -1,0 +1,2 @@
+export { DataForecastRow } from './components/DataForecastRow';
+export { LineDetailScreen } from './screens/LineDetailScreen';

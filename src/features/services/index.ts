@@ -1,0 +1,2 @@
+export { ActiveServices } from './components/ActiveServices';
+export { ServicesScreen } from './screens/ServicesScreen';

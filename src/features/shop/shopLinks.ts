@@ -1,0 +1,18 @@
+import { openURL } from 'expo-linking';
+import { showSnackbar } from '@/components/Snackbar';
+import { getLanguage, t } from '@/i18n';
+
+const EXTERNAL_SCHEME = /^(https?|tel|mailto):/i;
+
+export function addLanguageParameter(shopUrl: string): string {
+  const url = new URL(shopUrl);
+  url.searchParams.set('language', getLanguage());
+  return url.toString();
+}
+
+/** Returns true for a page of the shop's origin. Any other web, phone or mail link opens outside. */
+export function routeShopLink(url: string, shopUrl: string): boolean {
+  if (`${url}/`.startsWith(`${new URL(shopUrl).origin}/`)) return true;
+  if (EXTERNAL_SCHEME.test(url)) openURL(url).catch(() => showSnackbar(t('shop.linkFailed')));
+  return false;
+}

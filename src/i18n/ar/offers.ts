@@ -1,0 +1,23 @@
+export const offers = {
+  all: 'الكل',
+  kinds: {
+    phone: 'هواتف',
+    tablet: 'أجهزة لوحية',
+    watch: 'ساعات',
+    router: 'راوترات',
+    earbuds: 'سماعات',
+  },
+  discount: 'خصم {{percent}}',
+  withCommitment: 'مع التزام {{months}}',
+  previousPrice: 'بدلاً من {{amount}}',
+  endsOn: 'ينتهي العرض في {{date}}',
+  listPrice: 'السعر الأصلي',
+  price: 'السعر بعد الخصم',
+  saving: 'توفّر',
+  terms: 'الشروط',
+  viewInShop: 'عرض في المتجر',
+  openShop: 'افتح المتجر',
+  unavailable: 'انتهى العرض المطلوب.',
+  emptyTitle: 'لا عروض حالياً',
+  emptyMessage: 'ستظهر هنا خصومات الأجهزة الجديدة.',
+};

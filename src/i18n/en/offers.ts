@@ -1,0 +1,23 @@
+export const offers = {
+  all: 'All',
+  kinds: {
+    phone: 'Phones',
+    tablet: 'Tablets',
+    watch: 'Watches',
+    router: 'Routers',
+    earbuds: 'Earbuds',
+  },
+  discount: '{{percent}} off',
+  withCommitment: 'when you stay {{months}}',
+  previousPrice: 'was {{amount}}',
+  endsOn: 'Offer ends {{date}}',
+  listPrice: 'List price',
+  price: 'Your price',
+  saving: 'You save',
+  terms: 'Terms',
+  viewInShop: 'View in shop',
+  openShop: 'Open the shop',
+  unavailable: 'That offer has ended.',
+  emptyTitle: 'No offers right now',
+  emptyMessage: 'New device discounts will show here.',
+};
