@@ -1,6 +1,7 @@
 import type { DeviceAdapters } from '@/device/adapters';
 import { FakePushService } from './fakePushService';
 import { createFakeLocation } from './fakeLocation';
+import { FakeWebView } from './FakeWebView';
 
 export function createFakeDevice(): DeviceAdapters {
   let storedToken: string | null = null;
@@ -19,5 +20,6 @@ export function createFakeDevice(): DeviceAdapters {
       writeToken: async token => void (storedToken = token),
       deleteToken: async () => void (storedToken = null),
     },
+    WebView: FakeWebView,
   };
 }

@@ -34,7 +34,7 @@ export function SwitchItem({ isOn, onChange, ...itemProps }: SwitchItemProps) {
 }
 
 /** The look of a switch. Its parent provides the role and the press handler. */
-function SwitchTrack({ isOn }: { isOn: boolean }) {
+export function SwitchTrack({ isOn }: { isOn: boolean }) {
   const colors = useColors();
   const onOffset = isRtl() ? -THUMB_TRAVEL : THUMB_TRAVEL;
   return (

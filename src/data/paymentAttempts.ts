@@ -31,12 +31,13 @@ export function createAttempt(intent: PaymentIntent, quote: Quote): PaymentAttem
 /** Finds the unfinished attempt with the same action and target, whatever its amount and method. */
 export function findOpenAttempt(intent: PaymentIntent, targetMsisdn: string | undefined) {
   return usePaymentAttemptStore.getState().attempts.find(attempt => {
-    const { type, invoiceId, serviceId, giftType } = attempt.request.intent;
+    const { type, invoiceId, serviceId, serviceAction, giftType } = attempt.request.intent;
     return (
       attempt.targetMsisdn === targetMsisdn &&
       type === intent.type &&
       invoiceId === intent.invoiceId &&
       serviceId === intent.serviceId &&
+      serviceAction === intent.serviceAction &&
       giftType === intent.giftType
     );
   });

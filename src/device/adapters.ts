@@ -5,6 +5,7 @@ import type { Documents } from './documents';
 import type { PushService } from './pushService';
 import type { SystemAppearance } from './systemAppearance';
 import type { LocationProvider } from './location';
+import type { WebViewComponent } from './webView';
 
 /** What a browser lacks. Each entry point passes its own implementations to `registerApp`. */
 export interface DeviceAdapters {
@@ -18,6 +19,7 @@ export interface DeviceAdapters {
   systemAppearance: SystemAppearance;
   location: LocationProvider;
   tokenStorage: TokenStorage;
+  WebView: WebViewComponent;
 }
 
 export interface CardPage {

@@ -9,6 +9,7 @@ import { pushService } from './pushService';
 import { systemAppearance } from './systemAppearance';
 import { location } from './location';
 import { tokenStorage } from './tokenStorage';
+import { WebView } from './WebView';
 
 export const browserAdapters: DeviceAdapters = {
   appSwitcherPrivacy,
@@ -21,4 +22,5 @@ export const browserAdapters: DeviceAdapters = {
   systemAppearance,
   location,
   tokenStorage,
+  WebView,
 };

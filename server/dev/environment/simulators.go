@@ -16,6 +16,7 @@ import (
 	"sila/server/dev/simulator/gateway"
 	"sila/server/dev/simulator/messaging"
 	"sila/server/dev/simulator/productorder"
+	"sila/server/dev/simulator/shop"
 	"sila/server/dev/simulator/storage"
 	"sila/server/dev/simulator/webhook"
 )
@@ -88,6 +89,7 @@ func NewSimulators(options Options, apiURL string, now func() time.Time) (*Simul
 	s.Ordering.RegisterRoutes(s.Engine.Group("/ordering"))
 	s.Webhook = &webhook.Receiver{Secret: developmentSecret, Now: now}
 	s.Webhook.RegisterRoutes(s.Engine.Group("/operator-webhook"))
+	shop.RegisterRoutes(s.Engine.Group("/shop"), apiURL)
 
 	s.Switches = map[string]*simulator.ModeSwitch{
 		"cards":   &s.Gateway.ModeSwitch,

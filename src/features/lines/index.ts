@@ -1,4 +1,7 @@
+export { EditLineSheet } from './components/EditLineSheet';
+export { LinePicker } from './components/LinePicker';
 export { LineSwitcher } from './components/LineSwitcher';
 export { NoLinesState } from './components/NoLinesState';
+export { RouteLineGuard } from './components/RouteLineGuard';
 export { AddLineScreen } from './screens/AddLineScreen';
 export { LinesScreen } from './screens/LinesScreen';

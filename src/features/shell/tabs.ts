@@ -1,4 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
+import BadgePercent from 'lucide-react-native/icons/badge-percent';
 import History from 'lucide-react-native/icons/history';
 import House from 'lucide-react-native/icons/house';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
@@ -21,6 +22,12 @@ export const TABS: TabDefinition[] = [
     icon: History,
     labelKey: 'shell.tabs.history',
     lineTypes: ['prepaid', '4g'],
+  },
+  {
+    routeName: 'offers',
+    icon: BadgePercent,
+    labelKey: 'shell.tabs.offers',
+    lineTypes: ['postpaid'],
   },
   { routeName: 'more', icon: LayoutGrid, labelKey: 'shell.tabs.more' },
 ];

@@ -12,6 +12,7 @@ import { closeCheckout, type Checkout } from '../checkoutStore';
 import { useConfirmation } from '../hooks/useConfirmation';
 import { OtherMethodSheet } from './OtherMethodSheet';
 import { QuoteSummary } from './QuoteSummary';
+import { RechargeLineButton } from './RechargeLineButton';
 
 const CARD_PROBLEM_CODES = ['card_removed', 'card_expired', 'unlinked_daily_limit'];
 
@@ -23,11 +24,14 @@ export function CheckoutSheet({ checkout }: { checkout: Checkout }) {
 
   return (
     <Sheet
-      title={t(`checkout.titles.${checkout.intent.type}`)}
+      title={checkout.title ?? t(`checkout.titles.${checkout.intent.type}`)}
       isLocked={isSending}
       onClose={closeCheckout}
     >
-      {quote && <QuoteSummary intent={checkout.intent} quote={quote} />}
+      {quote &&
+        (checkout.renderSummary?.(quote) ?? (
+          <QuoteSummary intent={checkout.intent} quote={quote} />
+        ))}
       {!quote && !error && <SkeletonList rowCount={4} />}
       <RequestErrorBanner error={error} />
       {(quote || !error) && (
@@ -44,6 +48,9 @@ export function CheckoutSheet({ checkout }: { checkout: Checkout }) {
       )}
       {CARD_PROBLEM_CODES.includes(getProblem(error)?.code ?? '') && (
         <Button label={t('checkout.otherMethod')} onPress={() => setIsChoosingMethod(true)} />
+      )}
+      {getProblem(error)?.code === 'balance_insufficient' && (
+        <RechargeLineButton lineId={checkout.intent.lineId} />
       )}
       <Button
         variant="secondary"

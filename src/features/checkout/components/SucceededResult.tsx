@@ -15,6 +15,7 @@ import { t } from '@/i18n';
 import { formatTimestamp } from '@/i18n/dates';
 import { formatJod } from '@/i18n/quantities';
 import { navigateBack } from '@/navigation/stack';
+import { RenewalPrompt } from './RenewalPrompt';
 import { SuccessMark } from './SuccessMark';
 
 export function SucceededResult({ transaction }: { transaction: Transaction }) {
@@ -35,6 +36,7 @@ export function SucceededResult({ transaction }: { transaction: Transaction }) {
           {describeNumber(transaction.targetMsisdn, lines)}
         </Text>
       </Column>
+      <RenewalPrompt transaction={transaction} />
       <ListSection>
         {listBreakdownRows(transaction).map(row => (
           <ValueRow key={row.label} {...row} />

@@ -4,7 +4,7 @@ import { useRef } from 'react';
 import { getProblem, isRefusal } from '@/data/api/errors';
 import { createAttempt } from '@/data/paymentAttempts';
 import { sendPayment, useQuoteQuery } from '@/data/queries/payments';
-import { openResult, type Checkout } from '../checkoutStore';
+import { openResult, watchOrder, type Checkout } from '../checkoutStore';
 
 /** Quotes a checkout and pays it on confirmation. A refusal stays here; anything else opens the result. */
 export function useConfirmation(checkout: Checkout) {
@@ -18,10 +18,15 @@ export function useConfirmation(checkout: Checkout) {
     isSendingRef.current = true;
     const attempt = createAttempt(checkout.intent, quoteQuery.data);
     payment.mutate(attempt, {
-      onSettled(_, error) {
-        if (!isRefusal(error)) return openResult(attempt.idempotencyKey, checkout);
-        isSendingRef.current = false;
-        if (getProblem(error)?.code === 'quote_changed') void quoteQuery.refetch();
+      onSettled(transaction, error) {
+        if (isRefusal(error)) {
+          isSendingRef.current = false;
+          if (getProblem(error)?.code === 'quote_changed') void quoteQuery.refetch();
+          return;
+        }
+        checkout.onSent?.(transaction);
+        if (transaction && checkout.staysOnScreen) watchOrder(attempt.idempotencyKey);
+        else openResult(attempt.idempotencyKey, checkout);
       },
     });
   }

@@ -77,7 +77,13 @@ function toggleAmounts() {
   usePreferencesStore.setState(state => ({ areAmountsHidden: !state.areAmountsHidden }));
 }
 
-function listActions(_line: Line): { key: ActionKey; label: string }[] {
+function listActions(line: Line): { key: ActionKey; label: string }[] {
+  if (!isBilled(line.type)) {
+    return [
+      { key: 'recharge', label: t('home.recharge') },
+      { key: 'renew_plan', label: t('home.renew') },
+    ];
+  }
   return [{ key: 'recharge', label: t('home.recharge') }];
 }
 

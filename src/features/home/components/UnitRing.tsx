@@ -1,16 +1,16 @@
 import InfinityIcon from 'lucide-react-native/icons/infinity';
 
 import { Icon } from '@/components/Icon';
+import { formatUnitQuantity, UNIT_TONES } from '@/components/lines/unitLabels';
 import { ProgressRing } from '@/components/ProgressRing';
 import { SupportingText, Text } from '@/components/Text';
-import type { UnitBalance, UnitKind } from '@/data/api/schema';
+import type { UnitBalance } from '@/data/api/schema';
 import type { Tone } from '@/design-system/colors';
 import { Column } from '@/design-system/layout';
 import { groupThousands } from '@/domain/text/digits';
 import { isRtl, t } from '@/i18n';
-import { formatDataSize, splitDataSize } from '@/i18n/quantities';
+import { splitDataSize } from '@/i18n/quantities';
 
-const TONES: Record<UnitKind, Tone> = { data: 'primary', minutes: 'info', sms: 'accent' };
 const LOW_FRACTION = 0.2;
 
 export function UnitRing({ balance }: { balance: UnitBalance }) {
@@ -53,20 +53,19 @@ function describeBalance({ kind, unlimited, remaining, total }: UnitBalance): {
     const caption = t(unlimited ? 'lines.unlimited' : 'lines.none');
     return {
       fraction: unlimited ? 1 : 0,
-      tone: unlimited ? TONES[kind] : 'neutral',
+      tone: unlimited ? UNIT_TONES[kind] : 'neutral',
       caption,
       summary: `${kindName}: ${caption}`,
     };
   }
-  const formatQuantity = kind === 'data' ? formatDataSize : groupThousands;
   const ring = {
     fraction: remaining / total,
-    tone: remaining / total <= LOW_FRACTION ? 'warning' : TONES[kind],
-    caption: t('home.outOf', { total: formatQuantity(total) }),
+    tone: remaining / total <= LOW_FRACTION ? 'warning' : UNIT_TONES[kind],
+    caption: t('home.outOf', { total: formatUnitQuantity(kind, total) }),
     summary: t('home.unitSummary', {
       kind: kindName,
-      remaining: formatQuantity(remaining),
-      total: formatQuantity(total),
+      remaining: formatUnitQuantity(kind, remaining),
+      total: formatUnitQuantity(kind, total),
     }),
   } as const;
   if (kind !== 'data') return { ...ring, figure: groupThousands(remaining) };
