@@ -1,12 +1,44 @@
-import { useQuery } from '@tanstack/react-query';
+import { useMutation, useQuery } from '@tanstack/react-query';
 
+import { useDevice } from '@/device/adapters';
 import { callApi } from '../api/client';
-import { PERSISTED } from '../queryClients';
+import { PERSISTED, userQueryClient } from '../queryClients';
+
+const CARDS_KEY = ['cards'];
+
+const refreshCards = () => userQueryClient.invalidateQueries({ queryKey: CARDS_KEY });
 
 export function useCardsQuery() {
   return useQuery({
     ...PERSISTED,
-    queryKey: ['cards'],
+    queryKey: CARDS_KEY,
     queryFn: () => callApi('get', '/v1/cards'),
+  });
+}
+
+/** Opens the gateway's card page. The server reports the result however the page was closed. */
+export function useAddCardMutation() {
+  const { cardPage } = useDevice();
+  return useMutation({
+    async mutationFn() {
+      const { id, actionUrl } = await callApi('post', '/v1/card-setups');
+      if (actionUrl) await cardPage.openPage(actionUrl);
+      return callApi('post', '/v1/card-setups/{id}/completion', { id });
+    },
+    onSuccess: refreshCards,
+  });
+}
+
+export function useSetDefaultCardMutation(id: string) {
+  return useMutation({
+    mutationFn: () => callApi('put', '/v1/cards/{id}/default', { id }),
+    onSuccess: refreshCards,
+  });
+}
+
+export function useRemoveCardMutation(id: string) {
+  return useMutation({
+    mutationFn: () => callApi('delete', '/v1/cards/{id}', { id }),
+    onSuccess: refreshCards,
   });
 }

@@ -3,6 +3,7 @@ export const notifications = {
   channelName: 'خطوطك ومدفوعاتك',
   bellLabel: 'الإشعارات، غير المقروءة: {{total}}',
   unread: 'غير مقروء',
+  showOlder: 'عرض الأقدم',
   markAllRead: 'تحديد الكل كمقروء',
   emptyTitle: 'لا إشعارات بعد',
   emptyMessage: 'ستظهر هنا نتائج الدفع والفواتير والهدايا والتذكيرات.',

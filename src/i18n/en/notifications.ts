@@ -3,6 +3,7 @@ export const notifications = {
   channelName: 'Your lines and payments',
   bellLabel: 'Notifications, {{total}} unread',
   unread: 'Unread',
+  showOlder: 'Show older',
   markAllRead: 'Mark all as read',
   emptyTitle: "You're all caught up",
   emptyMessage: 'Payment results, bills, gifts and reminders will show here.',

@@ -1,55 +1,43 @@
-import Languages from 'lucide-react-native/icons/languages';
-import LogOut from 'lucide-react-native/icons/log-out';
-import { useState } from 'react';
-
-import { DisclosureIcon, Icon } from '@/components/Icon';
+import { DisclosureIcon } from '@/components/Icon';
 import { ListItem } from '@/components/ListItem';
 import { ListSection } from '@/components/ListSection';
 import { ScreenLayout } from '@/components/ScreenLayout';
 import { TintedIcon } from '@/components/TintedIcon';
 import { TitleBar } from '@/components/TitleBar';
-import { changeLanguage } from '@/data/language';
-import { useDevice } from '@/device/adapters';
-import { SignOutSheet } from '@/features/auth';
-import { getLanguage, t } from '@/i18n';
+import { SignOutItem } from '@/features/auth';
+import { t } from '@/i18n';
 import { ACTION_REGISTRY, type ActionKey } from '@/navigation/actions';
 import { useOpenAction } from '@/navigation/useOpenAction';
-
-const ACTION_KEYS: ActionKey[] = ['view_lines'];
+import { AccountCard } from '../components/AccountCard';
 
 export function MoreScreen() {
-  const { layoutDirection } = useDevice();
-  const openAction = useOpenAction();
-  const [isSigningOut, setIsSigningOut] = useState(false);
   return (
     <ScreenLayout header={<TitleBar kind="tab" title={t('shell.tabs.more')} />}>
+      <AccountCard />
+      <ActionSection
+        actionKeys={['view_lines', 'manage_services', 'send_gift', 'payment_history', 'open_shop']}
+      />
+      <ActionSection actionKeys={['open_help', 'open_settings']} />
       <ListSection>
-        {ACTION_KEYS.map(key => (
-          <ListItem
-            key={key}
-            leading={
-              <TintedIcon icon={ACTION_REGISTRY[key].icon} tone={ACTION_REGISTRY[key].tone} />
-            }
-            title={t(`actions.${key}.label`)}
-            subtitle={t(`actions.${key}.subtitle`)}
-            trailing={<DisclosureIcon />}
-            onPress={() => openAction(key)}
-          />
-        ))}
+        <SignOutItem />
       </ListSection>
-      <ListSection>
-        <ListItem
-          leading={<Icon icon={Languages} color="primary" />}
-          title={t('auth.otherLanguage')}
-          onPress={() => changeLanguage(getLanguage() === 'ar' ? 'en' : 'ar', layoutDirection)}
-        />
-        <ListItem
-          leading={<Icon icon={LogOut} color="primary" isDirectional />}
-          title={t('auth.signOut')}
-          onPress={() => setIsSigningOut(true)}
-        />
-      </ListSection>
-      {isSigningOut && <SignOutSheet onClose={() => setIsSigningOut(false)} />}
     </ScreenLayout>
+  );
+}
+
+function ActionSection({ actionKeys }: { actionKeys: ActionKey[] }) {
+  const openAction = useOpenAction();
+  return (
+    <ListSection>
+      {actionKeys.map(key => (
+        <ListItem
+          key={key}
+          leading={<TintedIcon icon={ACTION_REGISTRY[key].icon} tone={ACTION_REGISTRY[key].tone} />}
+          title={t(`actions.${key}.label`)}
+          trailing={<DisclosureIcon />}
+          onPress={() => openAction(key)}
+        />
+      ))}
+    </ListSection>
   );
 }

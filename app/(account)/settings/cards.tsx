@@ -1,0 +1,3 @@
+import { SavedCardsScreen } from '@/features/settings';
+
+export default SavedCardsScreen;

@@ -1,0 +1,3 @@
+import { NotificationSettingsScreen } from '@/features/notifications';
+
+export default NotificationSettingsScreen;

@@ -1,0 +1,3 @@
+import { ChangePasswordScreen } from '@/features/settings';
+
+export default ChangePasswordScreen;
