@@ -2,6 +2,7 @@ import { create } from 'zustand';
 
 import type { BiometricResult } from '@/device/biometrics';
 import { callApi } from './api/client';
+import { useSessionStore } from './session';
 import { createUserStore } from './userStorage';
 
 export const MAX_UNLOCK_ATTEMPTS = 3;
@@ -14,8 +15,9 @@ export const useBiometricLoginStore = createUserStore('biometric-login', {
   attemptsRemaining: MAX_UNLOCK_ATTEMPTS,
 });
 
-// Held in memory only, so that every launch starts locked.
+// Held in memory and for one session only, so that every launch starts locked.
 const useUnlockStore = create(() => ({ isUnlocked: false }));
+useSessionStore.subscribe(lockApp);
 
 /** Whether the lock screen covers the app. Screens stay mounted beneath it. */
 export function useIsAppLocked(): boolean {

@@ -45,19 +45,23 @@ var reminderRules = map[string]reminderRule{
 		firstDayOffset: 0,
 		lastDayOffset:  2,
 		listTargets:    listExpiringPlans,
-		buildLink:      func(target reminderTarget) string { return "/line?lineId=" + target.Line.ID.String() },
+		buildLink:      buildLineLink,
 	},
 	"debt_due": {
 		category:       postgres.NotificationCategoryPlan,
 		firstDayOffset: 0,
 		lastDayOffset:  1,
 		listTargets:    listDebts,
-		buildLink:      func(target reminderTarget) string { return "/recharge?lineId=" + target.Line.ID.String() },
+		buildLink:      buildLineLink,
 	},
 }
 
 func buildInvoiceLink(target reminderTarget) string {
 	return "/invoices/" + target.ID.String()
+}
+
+func buildLineLink(target reminderTarget) string {
+	return "/line?lineId=" + target.Line.ID.String()
 }
 
 func listUnpaidInvoices(ctx context.Context, tx *postgres.Tx, query reminderQuery) ([]reminderTarget, error) {
