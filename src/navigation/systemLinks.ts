@@ -15,7 +15,7 @@ const ACCOUNT_PATHS = [
   /^\/(transactions|shortcuts|repeats|notifications|settings)$/,
   /^\/(transactions|invoices)\/[\w-]+$/,
   /^\/repeats\/[\w-]+\/run$/,
-  /^\/settings\/(cards|notifications|devices|sessions)$/,
+  /^\/settings\/(cards|notifications|devices)$/,
 ];
 
 // `to` and `amount` are absent, so a link from outside cannot fill in a payment.

@@ -1,4 +1,5 @@
-export { SignOutSheet } from './components/SignOutSheet';
+export { SignOutItem } from './components/SignOutItem';
+export { createCurrentPasswordSchema, createNewPasswordSchema } from './schemas';
 export { ResetPasswordScreen } from './screens/ResetPasswordScreen';
 export { SignInScreen } from './screens/SignInScreen';
 export { SignUpScreen } from './screens/SignUpScreen';

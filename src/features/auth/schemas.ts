@@ -15,6 +15,10 @@ export function createEmailSchema() {
     .pipe(z.email(t('auth.emailInvalid')));
 }
 
+export function createCurrentPasswordSchema() {
+  return z.string().min(1, t('auth.passwordRequired'));
+}
+
 export function createNewPasswordSchema() {
   return z
     .string()

@@ -16,7 +16,7 @@ import { SCREEN_PADDING } from '@/design-system/metrics';
 import { t } from '@/i18n';
 import { EmailField } from '../components/EmailField';
 import { SignInHero } from '../components/SignInHero';
-import { createEmailSchema } from '../schemas';
+import { createCurrentPasswordSchema, createEmailSchema } from '../schemas';
 
 export function SignInScreen() {
   const signIn = useSignInMutation();
@@ -24,7 +24,7 @@ export function SignInScreen() {
     resolver: zodResolver(
       z.object({
         email: createEmailSchema(),
-        password: z.string().min(1, t('auth.passwordRequired')),
+        password: createCurrentPasswordSchema(),
       }),
     ),
     defaultValues: { email: '', password: '' },

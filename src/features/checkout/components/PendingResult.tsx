@@ -3,6 +3,7 @@ import BellRing from 'lucide-react-native/icons/bell-ring';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 
 import { Button } from '@/components/Button';
+import { PushPermissionBanner } from '@/components/PushPermissionBanner';
 import type { Transaction } from '@/data/api/schema';
 import { t } from '@/i18n';
 import { navigateBack } from '@/navigation/stack';
@@ -29,6 +30,7 @@ export function PendingResult({
           label={t('history.viewInHistory')}
           onPress={() => router.replace('/transactions')}
         />
+        <PushPermissionBanner />
         <Button label={t('common.done')} onPress={navigateBack} />
       </ResultLayout>
     );

@@ -4,6 +4,7 @@ import type { Line } from '@/data/api/schema';
 import { Row } from '@/design-system/layout';
 import { RADII } from '@/design-system/metrics';
 import { LineSwitcher } from '@/features/lines';
+import { InboxButton } from '@/features/notifications';
 import { t } from '@/i18n';
 
 export function HomeHeader({ line, isLoading }: { line: Line | undefined; isLoading: boolean }) {
@@ -16,6 +17,7 @@ export function HomeHeader({ line, isLoading }: { line: Line | undefined; isLoad
           {t('shell.appName')}
         </Text>
       )}
+      <InboxButton />
     </Row>
   );
 }

@@ -8,6 +8,7 @@ import { useHomeQuery } from '@/data/queries/home';
 import { useSessionStore } from '@/data/session';
 import { CheckoutHost } from '@/features/checkout';
 import { BiometricLoginOffer } from '@/features/lock';
+import { usePushNotifications } from '@/features/notifications';
 import { usePendingLink } from '@/navigation/systemLinks';
 
 export function AccountLayout() {
@@ -15,6 +16,7 @@ export function AccountLayout() {
   const isOnline = useIsOnline();
   // Every screen reads the lines from this query's cache.
   useHomeQuery();
+  usePushNotifications();
   usePendingLink();
 
   useEffect(() => {
