@@ -1,0 +1,3 @@
+import { BillsScreen } from '@/features/bills';
+
+export default BillsScreen;

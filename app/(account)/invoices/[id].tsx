@@ -1,0 +1,3 @@
+import { InvoiceScreen } from '@/features/bills';
+
+export default InvoiceScreen;

@@ -1,0 +1,3 @@
+import { PayAllScreen } from '@/features/checkout';
+
+export default PayAllScreen;

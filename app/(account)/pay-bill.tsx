@@ -1,0 +1,3 @@
+import { PayBillScreen } from '@/features/bills';
+
+export default PayBillScreen;

@@ -1,0 +1,46 @@
+import FileText from 'lucide-react-native/icons/file-text';
+import LifeBuoy from 'lucide-react-native/icons/life-buoy';
+import { useState } from 'react';
+
+import { DisclosureIcon, Icon } from '@/components/Icon';
+import { ListItem } from '@/components/ListItem';
+import { ListSection } from '@/components/ListSection';
+import { Spinner } from '@/components/Spinner';
+import type { Invoice } from '@/data/api/schema';
+import { formatMonth, ReportProblemSheet } from '@/features/history';
+import { t } from '@/i18n';
+
+interface InvoiceActionsProps {
+  invoice: Invoice;
+  isSharing: boolean;
+  onShare: () => void;
+}
+
+export function InvoiceActions({ invoice, isSharing, onShare }: InvoiceActionsProps) {
+  const [isReporting, setIsReporting] = useState(false);
+  return (
+    <>
+      <ListSection>
+        <ListItem
+          leading={<Icon icon={FileText} />}
+          title={t(invoice.hasPdf ? 'bills.invoice.pdf' : 'bills.invoice.summaryPdf')}
+          trailing={isSharing ? <Spinner /> : <DisclosureIcon />}
+          onPress={onShare}
+        />
+        <ListItem
+          leading={<Icon icon={LifeBuoy} />}
+          title={t('history.report.title')}
+          trailing={<DisclosureIcon />}
+          onPress={() => setIsReporting(true)}
+        />
+      </ListSection>
+      {isReporting && (
+        <ReportProblemSheet
+          reference={invoice.number}
+          summary={t('bills.form.invoiceTitle', { month: formatMonth(invoice.month) })}
+          onClose={() => setIsReporting(false)}
+        />
+      )}
+    </>
+  );
+}
