@@ -9,7 +9,6 @@ import (
 	"path/filepath"
 
 	"sila/server/dev/fixture"
-	"sila/server/dev/simulator/gateway"
 	"sila/server/internal/payment"
 )
 
@@ -20,7 +19,8 @@ const SampleDataDirectory = "../dev/sample-data"
 type TestLogin struct {
 	Email                 string                 `json:"email"`
 	Password              string                 `json:"password"`
-	Lines                 []fixture.Subscription `json:"lines"`
+	Lines                 []fixture.Subscription `json:"lines"`           // One of each type, with its opening balance.
+	RecipientMsisdn       string                 `json:"recipientMsisdn"` // Receives the gifts that the user has sent.
 	UnlinkedSubscriptions []fixture.Subscription `json:"unlinkedSubscriptions"`
 	Vouchers              []struct {
 		Code       string `json:"code"`
@@ -38,7 +38,8 @@ func ReadTestLogin() (login TestLogin, err error) {
 	return login, err
 }
 
-// FillDatabase creates the sample records, with dates relative to today.
+// FillDatabase creates the sample records, with dates relative to today. It leaves the clock
+// on system time.
 func FillDatabase(ctx context.Context, factory fixture.Factory, login TestLogin) error {
 	if err := importCatalog(ctx, factory); err != nil {
 		return fmt.Errorf("seed catalog: %w", err)
@@ -54,21 +55,4 @@ func FillDatabase(ctx context.Context, factory fixture.Factory, login TestLogin)
 		}
 	}
 	return createTestLogin(ctx, factory, login)
-}
-
-func createTestLogin(ctx context.Context, factory fixture.Factory, login TestLogin) error {
-	authentication, err := factory.CreateUser(ctx, login.Email, login.Password)
-	if err != nil {
-		return fmt.Errorf("seed test login: %w", err)
-	}
-	userID := authentication.User.ID
-	if _, err := factory.CreateSavedCard(ctx, userID, gateway.ApprovedCard); err != nil {
-		return fmt.Errorf("seed saved card: %w", err)
-	}
-	for _, spec := range login.Lines {
-		if _, err := factory.CreateLine(ctx, userID, spec); err != nil {
-			return fmt.Errorf("seed line %s: %w", spec.Msisdn, err)
-		}
-	}
-	return nil
 }
