@@ -6,7 +6,7 @@ import { LineAvatar } from '@/components/lines/LineAvatar';
 import { getLineName } from '@/components/lines/lineLabels';
 import { ListItem } from '@/components/ListItem';
 import { StatusTag } from '@/components/StatusTag';
-import { STATUS_TONES } from '@/components/transactions/transactionLabels';
+import { STATUS_ICONS } from '@/components/transactions/transactionLabels';
 import type { Transaction } from '@/data/api/schema';
 import type { PaymentAttempt } from '@/data/paymentAttempts';
 import type { Tone } from '@/design-system/colors';
@@ -110,7 +110,7 @@ function describeProgress(
       message: t('checkout.unknownTitle'),
     };
   }
-  const tone = STATUS_TONES[transaction.status];
+  const { tone } = STATUS_ICONS[transaction.status];
   if (transaction.status === 'succeeded') {
     return { label: t('bills.statuses.paid'), tone, message: isolateLtr(transaction.reference) };
   }
