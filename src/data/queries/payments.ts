@@ -1,4 +1,4 @@
-import { useQuery } from '@tanstack/react-query';
+import { queryOptions, useQuery } from '@tanstack/react-query';
 
 import { callApi } from '../api/client';
 import { getProblem, isRefusal } from '../api/errors';
@@ -12,8 +12,12 @@ const TOPICS_CHANGED_BY_PAYMENT = ['lines', 'transactions', 'invoices', 'cards',
 const buildPaymentKey = (idempotencyKey: string) => ['transactions', 'by-key', idempotencyKey];
 
 export function useQuoteQuery(intent: PaymentIntent) {
+  return useQuery(buildQuoteQuery(intent));
+}
+
+export function buildQuoteQuery(intent: PaymentIntent) {
   // A wrong voucher counts towards a lock, so a quote is never repeated automatically.
-  return useQuery({
+  return queryOptions({
     queryKey: ['quote', intent],
     queryFn: () => callApi('post', '/v1/quotes', { body: intent }),
     staleTime: 'static',

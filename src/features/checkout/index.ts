@@ -5,4 +5,5 @@ export { PaymentSourceField } from './components/PaymentSourceField';
 export { RepeatButton } from './components/RepeatButton';
 export { useConfirmation } from './hooks/useConfirmation';
 export { usePaymentSource } from './hooks/usePaymentSource';
+export { PayAllScreen } from './screens/PayAllScreen';
 export { PaymentResultScreen } from './screens/PaymentResultScreen';

@@ -1,10 +1,3 @@
-export {
-  renderDocument,
-  renderFigures,
-  renderValueTable,
-} from '@/components/documents/documentLayout';
-export { useShareDocument } from '@/components/documents/useShareDocument';
-export { downloadBytes } from '@/data/api/download';
 export { ReportProblemSheet } from './components/ReportProblemSheet';
 export { TransactionList } from './components/TransactionList';
 export { formatMonth } from './monthLabels';

@@ -3,6 +3,7 @@ import BadgePercent from 'lucide-react-native/icons/badge-percent';
 import History from 'lucide-react-native/icons/history';
 import House from 'lucide-react-native/icons/house';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
 
 import type { LineType } from '@/domain/lines/lineType';
 import type { MessageKey } from '@/i18n';
@@ -17,6 +18,12 @@ interface TabDefinition {
 
 export const TABS: TabDefinition[] = [
   { routeName: 'index', icon: House, labelKey: 'shell.tabs.home' },
+  {
+    routeName: 'bills',
+    icon: ReceiptText,
+    labelKey: 'shell.tabs.bills',
+    lineTypes: ['postpaid', 'fiber'],
+  },
   {
     routeName: 'history',
     icon: History,

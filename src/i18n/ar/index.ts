@@ -1,5 +1,6 @@
 export { actions } from './actions';
 export { auth } from './auth';
+export { bills } from './bills';
 export { checkout } from './checkout';
 export { common } from './common';
 export { documents } from './documents';

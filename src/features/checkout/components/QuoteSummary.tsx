@@ -1,16 +1,14 @@
 import { Banner } from '@/components/Banner';
 import { describeNumber } from '@/components/lines/lineLabels';
 import { ListSection } from '@/components/ListSection';
-import { Text } from '@/components/Text';
 import { listBalanceEffectRows, listFeeRows } from '@/components/transactions/breakdownRows';
 import { formatCard } from '@/components/transactions/transactionLabels';
 import { ValueRow } from '@/components/ValueRow';
 import type { PaymentIntent, Quote } from '@/data/api/schema';
 import { useLines } from '@/data/queries/home';
-import { Row } from '@/design-system/layout';
-import { formatFils } from '@/domain/money/amount';
 import { localizeText, t } from '@/i18n';
 import { formatJod } from '@/i18n/quantities';
+import { QuotedTotal } from './QuotedTotal';
 
 /** What the user confirms. Its amounts show even while amounts are hidden. */
 export function QuoteSummary({ intent, quote }: { intent: PaymentIntent; quote: Quote }) {
@@ -18,14 +16,7 @@ export function QuoteSummary({ intent, quote }: { intent: PaymentIntent; quote: 
   const sender = intent.type === 'gift' && lines.find(line => line.id === quote.lineId);
   return (
     <>
-      <Row accessible wrap align="baseline" justify="center" gap={8} style={{ paddingVertical: 4 }}>
-        <Text variant="figure" isNumeric>
-          {formatFils(quote.totalFils)}
-        </Text>
-        <Text weight="medium" color="onSurfaceVariant">
-          {t('common.jod')}
-        </Text>
-      </Row>
+      <QuotedTotal totalFils={quote.totalFils} />
       <ListSection>
         {quote.label && <ValueRow label={t('checkout.item')} value={localizeText(quote.label)} />}
         {sender && (

@@ -20,19 +20,22 @@ export function HistoryTabScreen() {
 }
 
 export function HistoryScreen() {
-  const { search } = useLocalSearchParams<{ search?: string }>();
+  const { search, lineId } = useLocalSearchParams<{ search?: string; lineId?: string }>();
   // A link with another search resets the filters.
-  return <HistoryView key={search} titleKind="back" initialSearchText={search} />;
+  return (
+    <HistoryView key={search} titleKind="back" initialSearchText={search} initialLineId={lineId} />
+  );
 }
 
 interface HistoryViewProps {
   titleKind: 'tab' | 'back';
   initialSearchText?: string;
+  initialLineId?: string;
 }
 
-function HistoryView({ titleKind, initialSearchText }: HistoryViewProps) {
+function HistoryView({ titleKind, initialSearchText, initialLineId }: HistoryViewProps) {
   const { sheet } = useLocalSearchParams<{ sheet?: string }>();
-  const historyFilter = useHistoryFilter({ searchText: initialSearchText });
+  const historyFilter = useHistoryFilter({ searchText: initialSearchText, lineId: initialLineId });
   const { filter, selection, today, updateSelection } = historyFilter;
   const { searchText } = selection;
   const isSearching = searchText !== undefined;

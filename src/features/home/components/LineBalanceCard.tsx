@@ -84,7 +84,9 @@ function listActions(line: Line): { key: ActionKey; label: string }[] {
       { key: 'renew_plan', label: t('home.renew') },
     ];
   }
-  return [{ key: 'recharge', label: t('home.recharge') }];
+  const viewBills = { key: 'view_bills', label: t('home.viewBills') } as const;
+  const isOwing = line.amountDueFils + line.deferredDebtFils > 0;
+  return isOwing ? [{ key: 'pay_bill', label: t('home.payNow') }, viewBills] : [viewBills];
 }
 
 function describeDeadline({ expiryDate, dueDate, status, overdue }: Line): string {

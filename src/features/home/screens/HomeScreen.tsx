@@ -3,6 +3,7 @@ import { ScreenLayout } from '@/components/ScreenLayout';
 import { StaleBanner } from '@/components/StaleBanner';
 import { useActiveLine } from '@/data/activeLine';
 import { useHomeQuery } from '@/data/queries/home';
+import { TotalDueCard } from '@/features/bills';
 import { OpenAttemptBanners } from '@/features/checkout';
 import { NoLinesState } from '@/features/lines';
 import { ShortcutBar } from '@/features/shortcuts';
@@ -29,6 +30,7 @@ export function HomeScreen() {
             <>
               <LineBalanceCard line={line} />
               <LineStatusBanner status={line.status} />
+              <TotalDueCard />
               <UnitsCard line={line} />
               <ShortcutBar lineType={line.type} />
               <RecentTransactions transactions={home.recentTransactions} lines={home.lines} />

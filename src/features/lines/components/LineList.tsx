@@ -9,6 +9,7 @@ import { setActiveLine, useActiveLine } from '@/data/activeLine';
 import { useLines } from '@/data/queries/home';
 import { playSelectionHaptic } from '@/device/haptics';
 import { MAX_LINE_COUNT } from '@/domain/lines/lineType';
+import { TotalDueCard } from '@/features/bills';
 import { t } from '@/i18n';
 import { EditLineSheet } from './EditLineSheet';
 import { LineItem } from './LineItem';
@@ -49,6 +50,7 @@ export function LineList({ onSelect, onNavigate }: LineListProps) {
           />
         ))}
       </ListSection>
+      <TotalDueCard onNavigate={onNavigate} />
       {lines.length < MAX_LINE_COUNT ? (
         <Button variant="secondary" icon={Plus} label={t('lines.add')} onPress={openAddLine} />
       ) : (
