@@ -2,6 +2,7 @@ package console
 
 import (
 	"context"
+	"strings"
 
 	"github.com/gin-gonic/gin"
 	"github.com/google/uuid"
@@ -29,6 +30,7 @@ func (control controller) registerOrderRoutes(routes *gin.RouterGroup) {
 }
 
 func (control controller) sendIncomingGift(ctx context.Context, spec fixture.Gift) (gin.H, error) {
+	spec.Msisdn = strings.TrimPrefix(spec.Msisdn, "0")
 	transaction, err := control.SendIncomingGift(ctx, spec)
 	return gin.H{"reference": transaction.Reference}, err
 }
@@ -44,5 +46,6 @@ func (control controller) activateService(ctx context.Context, request serviceRe
 }
 
 func (control controller) recordUsage(ctx context.Context, spec fixture.Usage) (fixture.Usage, error) {
+	spec.Msisdn = strings.TrimPrefix(spec.Msisdn, "0")
 	return spec, control.RecordUsage(ctx, spec)
 }
