@@ -5,7 +5,6 @@ import (
 
 	"sila/server/api"
 	"sila/server/internal/history"
-	"sila/server/internal/payment"
 	"sila/server/internal/postgres"
 )
 
@@ -45,6 +44,7 @@ func toTransaction(entry history.Entry) api.Transaction {
 		PaidByUser:            entry.IsPaidByUser,
 		ActionURL:             entry.ActionURL,
 		FailureCode:           entry.FailureCode,
+		FailureReason:         toFailureReason(entry.FailureCode),
 		GiftType:              convertEnum[api.GiftType](entry.GiftType),
 		DataMB:                entry.DataMB,
 		ServiceID:             entry.ServiceCode,
@@ -62,9 +62,6 @@ func toTransaction(entry history.Entry) api.Transaction {
 	}
 	if entry.CardBrand != nil && entry.CardLast4 != nil {
 		transaction.Card = &api.CardSummary{Brand: *entry.CardBrand, Last4: *entry.CardLast4}
-	}
-	if entry.FailureCode != nil {
-		transaction.FailureReason = new(api.LocalizedText(payment.GetFailureReason(*entry.FailureCode)))
 	}
 	if entry.RepeatIntent != nil {
 		transaction.RepeatIntent = new(toIntent(*entry.RepeatIntent))

@@ -40,7 +40,7 @@
         <form class="card" action="/control/usage">
           <h2>Usage</h2>
           <div class="row">
-            <label>Number (9 digits) <input name="msisdn" value="790000101" /></label>
+            <label>Number <input name="msisdn" value="0790000101" /></label>
             <label>Kind (data, minutes, sms) <input name="kind" value="data" /></label>
           </div>
           <div class="row">
@@ -55,7 +55,7 @@
         <form class="card" action="/control/gifts">
           <h2>Incoming gift</h2>
           <div class="row">
-            <label>Number (9 digits) <input name="msisdn" value="790000101" /></label>
+            <label>Number <input name="msisdn" value="0790000101" /></label>
             <label
               >Type (credit, bill, subscription, data) <input name="giftType" value="credit"
             /></label>
