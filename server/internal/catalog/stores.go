@@ -36,6 +36,17 @@ type WeeklyInterval struct {
 	Interval
 }
 
+// ToWeeklyHours flattens the intervals of each day, from Sunday.
+func ToWeeklyHours(days [][]Interval) []WeeklyInterval {
+	weeklyHours := []WeeklyInterval{}
+	for day, intervals := range days {
+		for _, interval := range intervals {
+			weeklyHours = append(weeklyHours, WeeklyInterval{Day: time.Weekday(day), Interval: interval})
+		}
+	}
+	return weeklyHours
+}
+
 // Store is a store row with its Hours column decoded.
 type Store struct {
 	postgres.Store

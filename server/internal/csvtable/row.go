@@ -3,19 +3,24 @@ package csvtable
 import (
 	"errors"
 	"fmt"
+	"regexp"
+	"slices"
 	"strings"
 
 	"github.com/samber/lo"
 	"golang.org/x/text/unicode/norm"
 )
 
+var scientificPattern = regexp.MustCompile(`^\d([.,]\d+)?[eE]\+\d+$`)
+
 // Row is one data row. Reading an invalid cell returns a zero value and adds to Errors.
 type Row struct {
 	Number int // The line on which the row starts, from 1.
 	Errors []error
 
-	cells  []string
-	reader *Reader
+	cells           []string
+	reader          *Reader
+	rejectedColumns []string
 }
 
 // NewError returns an error that names the row, the column and the cell's value. The column may be
@@ -26,6 +31,14 @@ func (r *Row) NewError(column string, cause error) error {
 		return fmt.Errorf("row %d: %s: %w", r.Number, column, cause)
 	}
 	return fmt.Errorf("row %d, column %s, value %q: %w", r.Number, knownColumn, lo.Ellipsis(r.GetText(knownColumn), 80), cause)
+}
+
+// RejectCell adds to Errors, unless the cell already has an error.
+func (r *Row) RejectCell(column string, cause error) {
+	if !slices.Contains(r.rejectedColumns, column) {
+		r.rejectedColumns = append(r.rejectedColumns, column)
+		r.Errors = append(r.Errors, r.NewError(column, cause))
+	}
 }
 
 // GetText returns a cell's text, which is empty when the row or the file lacks the column.
@@ -39,7 +52,11 @@ func (r *Row) GetText(column string) string {
 
 // GetCode returns an identifier with ASCII digits. Its case is significant.
 func (r *Row) GetCode(column string) string {
-	return toASCIISymbols(r.GetText(column))
+	code := toASCIISymbols(r.GetText(column))
+	if scientificPattern.MatchString(code) {
+		r.RejectCell(column, errors.New("is in scientific notation, which loses digits: format the column as text and enter it again"))
+	}
+	return code
 }
 
 // GetEnum returns a cell in lowercase, with underscores between its words.
@@ -62,7 +79,7 @@ func (r *Row) GetEnumList(column string) []string {
 func ParseCell[Value any](row *Row, column string, parse func(text string) (Value, error)) Value {
 	value := ParseOptionalCell(row, column, parse)
 	if value == nil {
-		row.Errors = append(row.Errors, row.NewError(column, errors.New("must not be empty")))
+		row.RejectCell(column, errors.New("must not be empty"))
 	}
 	return lo.FromPtr(value)
 }
@@ -76,7 +93,7 @@ func ParseOptionalCell[Value any](row *Row, column string, parse func(text strin
 	}
 	value, err := parse(text)
 	if err != nil {
-		row.Errors = append(row.Errors, row.NewError(column, explainScientificNotation(text, err)))
+		row.RejectCell(column, err)
 	}
 	return &value
 }

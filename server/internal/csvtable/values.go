@@ -8,7 +8,6 @@ import (
 )
 
 var (
-	scientificPattern     = regexp.MustCompile(`^\d([.,]\d+)?e\+?\d+$`)
 	currencyPattern       = regexp.MustCompile(`^(?:jod|jd|د\.أ\.?) ?| ?(?:jod|jd|د\.أ\.?)$`)
 	amountPattern         = regexp.MustCompile(`^(-?)(\d{0,9})(?:([.,])(\d{0,3})0*)?$`)
 	groupedAmountPattern  = regexp.MustCompile(`^-?\d{1,3}([, ]\d{3})+\.\d+$`)
@@ -95,11 +94,4 @@ func ParsePhone(text string) (string, error) {
 // RemoveDigitSeparators removes the punctuation that people type between groups of digits.
 func RemoveDigitSeparators(text string) string {
 	return digitSeparatorRemover.Replace(text)
-}
-
-func explainScientificNotation(text string, err error) error {
-	if scientificPattern.MatchString(text) {
-		return errors.New("is in scientific notation, which loses digits: format the column as text and enter it again")
-	}
-	return err
 }

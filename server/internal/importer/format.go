@@ -13,15 +13,17 @@ import (
 	"sila/server/internal/validation"
 )
 
+const batchSize = 1000
+
 // recordFormat parses each row to a Record and saves the records in batches.
 type recordFormat[Record any] struct {
 	requiredColumns []string
 	optionalColumns []string
 	parseRow        func(row *csvtable.Row) Record
 	saveBatch       func(ctx context.Context, tx *postgres.Tx, batch []Record) error
-	// isBatchComplete reports whether batch is saved before next is added. Without it, the whole
-	// file is one batch.
-	isBatchComplete func(batch []Record, next Record) bool
+	// keyColumn identifies a record of a file that may be long. Consecutive rows with one key stay
+	// in one batch. Without keyColumn, the whole file is one batch.
+	keyColumn string
 }
 
 func (f recordFormat[Record]) getColumns() csvtable.Columns {
@@ -33,6 +35,7 @@ func (f recordFormat[Record]) applyRows(ctx context.Context, tx *postgres.Tx, re
 	var rows []*csvtable.Row
 	var batch []Record
 	var cellErrors []error
+	keys := keyIndex{column: f.keyColumn, firstRowNumbers: map[string]int{}}
 	for len(cellErrors) < validation.MaxViolations {
 		row, err := readRow()
 		if errors.Is(err, io.EOF) {
@@ -42,10 +45,11 @@ func (f recordFormat[Record]) applyRows(ctx context.Context, tx *postgres.Tx, re
 			return errors.Join(append(cellErrors, err)...)
 		}
 		record := f.parseRow(row)
+		isNewKey := keys.addRow(row)
 		if cellErrors = append(cellErrors, row.Errors...); len(cellErrors) > 0 {
 			continue
 		}
-		if len(batch) > 0 && f.isBatchComplete != nil && f.isBatchComplete(batch, record) {
+		if isNewKey && len(batch) >= batchSize {
 			if err := f.saveBatch(ctx, tx, batch); err != nil {
 				return locateViolations(err, rows)
 			}

@@ -5,7 +5,8 @@ import (
 	"fmt"
 	"regexp"
 	"strings"
-	"time"
+
+	"github.com/samber/lo"
 
 	"sila/server/internal/catalog"
 	"sila/server/internal/csvtable"
@@ -45,11 +46,9 @@ func parseStore(row *csvtable.Row) catalog.Store {
 		TimeZone:   row.GetCode("time_zone"),
 		Facilities: row.GetEnumList("facilities"),
 	}}
-	for day, column := range catalog.WeekdayFields {
-		for _, interval := range csvtable.ParseCell(row, column, parseIntervals) {
-			store.WeeklyHours = append(store.WeeklyHours, catalog.WeeklyInterval{Day: time.Weekday(day), Interval: interval})
-		}
-	}
+	store.WeeklyHours = catalog.ToWeeklyHours(lo.Map(catalog.WeekdayFields, func(column string, _ int) []catalog.Interval {
+		return csvtable.ParseCell(row, column, parseIntervals)
+	}))
 	return store
 }
 

@@ -73,8 +73,15 @@ func ListAllowances(plan postgres.Plan) []Allowance {
 
 // AddPlanBundles gives the subscription one bundle for each allowance of plan.
 func AddPlanBundles(ctx context.Context, tx *postgres.Tx, subscriptionID uuid.UUID, plan postgres.Plan, startsAt, expiresAt time.Time) error {
-	for _, allowance := range ListAllowances(plan) {
-		err := tx.InsertBundle(ctx, postgres.InsertBundleParams{
+	if _, err := tx.InsertBundles(ctx, buildPlanBundles(subscriptionID, plan, startsAt, expiresAt)); err != nil {
+		return fmt.Errorf("insert bundles of plan %q on subscription %s: %w", plan.Code, subscriptionID, err)
+	}
+	return nil
+}
+
+func buildPlanBundles(subscriptionID uuid.UUID, plan postgres.Plan, startsAt, expiresAt time.Time) []postgres.InsertBundlesParams {
+	return lo.Map(ListAllowances(plan), func(allowance Allowance, _ int) postgres.InsertBundlesParams {
+		return postgres.InsertBundlesParams{
 			ID:             postgres.NewID(),
 			SubscriptionID: subscriptionID,
 			Kind:           allowance.Kind,
@@ -82,12 +89,9 @@ func AddPlanBundles(ctx context.Context, tx *postgres.Tx, subscriptionID uuid.UU
 			NameAr:         plan.NameAr,
 			Unlimited:      allowance.IsUnlimited,
 			Total:          allowance.Total,
+			Remaining:      allowance.Total,
 			StartsAt:       startsAt,
 			ExpiresAt:      expiresAt,
-		})
-		if err != nil {
-			return fmt.Errorf("insert %s bundle on subscription %s: %w", allowance.Kind, subscriptionID, err)
 		}
-	}
-	return nil
+	})
 }

@@ -6,4 +6,9 @@ var (
 	UnitKinds      = []UnitKind{UnitKindData, UnitKindMinutes, UnitKindSMS}
 	ServicePeriods = []ServicePeriod{ServicePeriodDay, ServicePeriodWeek, ServicePeriodMonth, ServicePeriodOnce}
 	GiftTypes      = []GiftType{GiftTypeCredit, GiftTypeBill, GiftTypeSubscription, GiftTypeData}
+
+	InvoiceCategories = []InvoiceCategory{
+		InvoiceCategoryPlan, InvoiceCategoryUsage, InvoiceCategoryRoaming, InvoiceCategoryServices,
+		InvoiceCategoryDevices, InvoiceCategoryOther, InvoiceCategoryDiscounts, InvoiceCategoryTaxes,
+	}
 )
