@@ -1,0 +1,1 @@
+export { MinimumVersionGuard } from './components/MinimumVersionGuard';
