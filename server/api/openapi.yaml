@@ -1638,6 +1638,8 @@ components:
         supportPhone: { type: string }
         supportEmail: { type: string }
         minimumAppVersion: { type: string }
+        appStoreUrl: { type: string }
+        playStoreUrl: { type: string }
     Service:
       type: object
       required: [id, category, name, description, priceFils, period, lineTypes, keywords]

@@ -19,6 +19,7 @@ func formatInstructions(env *environment.Environment, login seed.TestLogin) stri
 		addRow("App", "http://localhost:%d", *apiPort+1)
 	}
 	addRow("API", "%s", env.APIURL)
+	addRow("Operator API", "%s/operator (key %s)", env.PublicURL, env.App.Settings.OperatorAPI.Keys[0])
 	addRow("Console", "%s (SMS and mail codes)", env.PublicURL)
 	addRow("Test login", "%s / %s", login.Email, login.Password)
 	for _, spec := range login.UnlinkedSubscriptions {

@@ -110,6 +110,13 @@ CREATE INDEX ON transactions (subscription_id, created_at, id);
 CREATE INDEX ON transactions (user_id, created_at, id) WHERE user_id IS NOT NULL;
 CREATE INDEX ON transactions (invoice_id) WHERE invoice_id IS NOT NULL;
 
+-- The transactions that moved money into or out of Sila.
+CREATE VIEW settlement_items AS
+    SELECT id, type, method, amount_fils, fee_fils, funded_at FROM transactions
+    WHERE funded_at IS NOT NULL AND method <> 'balance' AND type <> 'opening_balance';
+CREATE INDEX transactions_settlement ON transactions (funded_at, id)
+    WHERE funded_at IS NOT NULL AND method <> 'balance' AND type <> 'opening_balance';
+
 -- A positive amount favours the subscriber: it raises a balance, lowers a debt or pays an invoice.
 CREATE TABLE ledger_entries (
     id bigint GENERATED ALWAYS AS IDENTITY,

@@ -18,7 +18,7 @@ func main() {
 		Short:        "The server of the Sila app. Settings come from environment variables.",
 		SilenceUsage: true,
 	}
-	root.AddCommand(newServeCommand(), newWorkerCommand(), newMigrateCommand(), newReconcileCommand())
+	root.AddCommand(newServeCommand(), newWorkerCommand(), newMigrateCommand(), newImportCommand(), newReconcileCommand())
 
 	ctx, stop := signal.NotifyContext(context.Background(), os.Interrupt, syscall.SIGTERM)
 	err := root.ExecuteContext(ctx)

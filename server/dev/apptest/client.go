@@ -27,8 +27,10 @@ type Object = map[string]any
 
 // Client calls the app API and validates each response against the OpenAPI document.
 type Client struct {
-	server *Server
-	header http.Header
+	server   *Server
+	header   http.Header
+	baseURL  string
+	contract routers.Router
 }
 
 // Response is a complete HTTP response.
@@ -41,7 +43,12 @@ type Response struct {
 
 // NewClient returns a signed-out client that accepts English.
 func (s *Server) NewClient() Client {
-	return Client{server: s, header: http.Header{"Accept-Language": {"en"}, "Content-Type": {"application/json"}}}
+	return newClient(s, s.APIURL)
+}
+
+func newClient(server *Server, baseURL string) Client {
+	header := http.Header{"Accept-Language": {"en"}, "Content-Type": {"application/json"}}
+	return Client{server: server, header: header, baseURL: baseURL, contract: getContractRouter()}
 }
 
 // WithHeader returns a copy that sends the header.
@@ -76,7 +83,7 @@ func (c Client) Send(method, path string, body any) Response {
 	if !isRaw && body != nil {
 		encoded = lo.Must(json.Marshal(body))
 	}
-	request, err := http.NewRequestWithContext(t.Context(), method, c.server.APIURL+path, bytes.NewReader(encoded))
+	request, err := http.NewRequestWithContext(t.Context(), method, c.baseURL+path, bytes.NewReader(encoded))
 	require.NoError(t, err)
 	request.Header = c.header.Clone()
 	httpResponse, err := c.server.httpClient.Do(request)
@@ -85,12 +92,12 @@ func (c Client) Send(method, path string, body any) Response {
 	response := Response{Status: httpResponse.StatusCode, Header: httpResponse.Header, t: t}
 	response.Body, err = io.ReadAll(httpResponse.Body)
 	require.NoError(t, err)
-	require.NoError(t, validateResponse(request, response))
+	require.NoError(t, c.validateResponse(request, response))
 	return response
 }
 
-func validateResponse(request *http.Request, response Response) error {
-	route, _, _ := getContractRouter().FindRoute(request)
+func (c Client) validateResponse(request *http.Request, response Response) error {
+	route, _, _ := c.contract.FindRoute(request)
 	if route == nil {
 		return nil // Health checks and webhooks are outside the document.
 	}

@@ -26,6 +26,7 @@ func RegisterRoutes(factory fixture.Factory, instructions string) {
 	engine, control := factory.Engine, controller{factory}
 	engine.StaticFS("/static", http.FS(lo.Must(fs.Sub(staticFiles, "static"))))
 	engine.GET("/", func(c *gin.Context) { c.FileFromFS("static/console.html", http.FS(staticFiles)) })
+	registerOperatorAPI(factory)
 
 	routes := engine.Group("/control")
 	routes.GET("/instructions", func(c *gin.Context) { c.JSON(http.StatusOK, instructions) })

@@ -119,6 +119,7 @@ func NewSimulators(options Options, apiURL string, now func() time.Time) (*Simul
 		"ORDERING_URL":                loopbackURL + "/ordering",
 		"OPERATOR_WEBHOOK_SECRET":     developmentSecret,
 		"OPERATOR_WEBHOOK_URL":        loopbackURL + "/operator-webhook",
+		"OPERATOR_API_KEYS":           developmentSecret,
 		"SESSION_SECRET":              developmentSecret,
 		"SHOP_URL":                    s.PublicURL + "/shop/",
 		"SMTP_HOST":                   "127.0.0.1",

@@ -41,6 +41,7 @@ func (a *App) RunWorker(ctx context.Context) error {
 		Concurrency: a.Settings.Worker.Concurrency,
 		PeriodicJobs: []jobs.PeriodicJob{
 			{Name: "charge_recurring_services", Interval: time.Minute, Run: a.LineServices.ChargeRecurringServices},
+			{Name: "delete_expired_records", Interval: time.Hour, Run: a.DeleteExpiredRecords},
 			{Name: "start_billing_periods", Interval: time.Minute, Run: a.Lines.StartBillingPeriods},
 			{Name: "start_reminders", Interval: time.Minute, Run: a.Notifications.StartDailyReminders},
 		},

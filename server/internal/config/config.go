@@ -2,6 +2,7 @@
 package config
 
 import (
+	"errors"
 	"fmt"
 	"time"
 
@@ -33,6 +34,7 @@ type Config struct {
 	ObjectStore    ObjectStore
 	SMS            SMS
 	CardGateway    CardGateway
+	OperatorAPI    OperatorAPI
 	Ordering       Ordering
 	Webhook        OperatorWebhook
 	Limits         Limits
@@ -45,6 +47,8 @@ type App struct {
 	SupportPhone   string `env:"SUPPORT_PHONE,notEmpty"`
 	SupportEmail   string `env:"SUPPORT_EMAIL,notEmpty"`
 	MinimumVersion string `env:"MINIMUM_APP_VERSION" envDefault:"1.0.0"`
+	AppStoreURL    string `env:"APP_STORE_URL"`
+	PlayStoreURL   string `env:"PLAY_STORE_URL"`
 }
 
 // Mail holds the SMTP settings.
@@ -88,8 +92,9 @@ type Limits struct {
 
 // Worker holds the settings of the outbox relay and its handlers.
 type Worker struct {
-	Concurrency int           `env:"WORKER_CONCURRENCY" envDefault:"16"`
-	OutboxLease time.Duration `env:"OUTBOX_LEASE" envDefault:"30s"`
+	Concurrency    int           `env:"WORKER_CONCURRENCY" envDefault:"16"`
+	OutboxLease    time.Duration `env:"OUTBOX_LEASE" envDefault:"30s"`
+	MetricsAddress string        `env:"WORKER_METRICS_ADDRESS" envDefault:"127.0.0.1:8082"`
 }
 
 // Parse reads the settings from environment and rejects a missing value or a short secret.
@@ -109,5 +114,5 @@ func Parse(environment map[string]string) (Config, error) {
 			return Config{}, fmt.Errorf("%s has %d bytes, expected at least %d", name, len(value), minSecretLength)
 		}
 	}
-	return settings, nil
+	return settings, errors.Join(settings.OperatorAPI.checkKeys(), settings.App.checkMinimumVersion())
 }

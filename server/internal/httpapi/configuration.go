@@ -3,6 +3,8 @@ package httpapi
 import (
 	"context"
 
+	"github.com/samber/lo"
+
 	"sila/server/api"
 )
 
@@ -12,5 +14,7 @@ func (h *Handlers) GetConfiguration(context.Context, api.GetConfigurationRequest
 		SupportPhone:      h.Settings.App.SupportPhone,
 		SupportEmail:      h.Settings.App.SupportEmail,
 		MinimumAppVersion: h.Settings.App.MinimumVersion,
+		AppStoreURL:       lo.EmptyableToPtr(h.Settings.App.AppStoreURL),
+		PlayStoreURL:      lo.EmptyableToPtr(h.Settings.App.PlayStoreURL),
 	}, nil
 }

@@ -30,7 +30,7 @@ func NewEngine(trustedProxies []string) (*gin.Engine, error) {
 	if err := engine.SetTrustedProxies(trustedProxies); err != nil {
 		return nil, fmt.Errorf("parse TRUSTED_PROXIES: %w", err)
 	}
-	engine.Use(logRequest, gin.CustomRecoveryWithWriter(nil, func(c *gin.Context, recovered any) {
+	engine.Use(logRequest, measureRequest, gin.CustomRecoveryWithWriter(nil, func(c *gin.Context, recovered any) {
 		WriteProblem(c, fmt.Errorf("panic: %v\n%s", recovered, debug.Stack()))
 	}))
 	engine.NoRoute(func(c *gin.Context) { WriteProblem(c, problem.ErrNotFound) })

@@ -6,6 +6,7 @@ import (
 	"sila/server/internal/events"
 	"sila/server/internal/i18n"
 	"sila/server/internal/ledger"
+	"sila/server/internal/metrics"
 	"sila/server/internal/notification"
 	"sila/server/internal/postgres"
 )
@@ -13,6 +14,7 @@ import (
 // SaveTransaction stores a new or changed transaction and tells its payer and its linked user.
 func (s *Service) SaveTransaction(ctx context.Context, journal *ledger.Journal) error {
 	if journal.IsSettling {
+		metrics.CountSettlement(journal.Tx, journal.Transaction)
 		if err := s.announceSettlement(ctx, journal); err != nil {
 			return err
 		}

@@ -11,6 +11,7 @@ import { SnackbarHost } from '@/components/Snackbar';
 import { userQueryClient } from '@/data/queryClients';
 import { useSessionStore } from '@/data/session';
 import { AppLock } from '@/features/lock';
+import { MinimumVersionGuard } from '@/features/update';
 import { useStartup } from '../hooks/useStartup';
 
 export function RootLayout() {
@@ -29,22 +30,24 @@ export function RootLayout() {
             value={{ ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } }}
           >
             <StatusBar style={isDark ? 'light' : 'dark'} />
-            <AppLock>
-              <BottomSheetModalProvider>
-                <Stack screenOptions={{ headerShown: false }}>
-                  <Stack.Protected guard={isSignedIn}>
-                    <Stack.Screen name="(account)" />
-                  </Stack.Protected>
-                  <Stack.Protected guard={!isSignedIn}>
-                    {/* A transition would reveal the screen that the lock screen covered. */}
-                    <Stack.Screen name="sign-in" options={{ animation: 'none' }} />
-                    <Stack.Screen name="sign-up" />
-                    <Stack.Screen name="reset-password" />
-                  </Stack.Protected>
-                </Stack>
-              </BottomSheetModalProvider>
-              <SnackbarHost />
-            </AppLock>
+            <MinimumVersionGuard>
+              <AppLock>
+                <BottomSheetModalProvider>
+                  <Stack screenOptions={{ headerShown: false }}>
+                    <Stack.Protected guard={isSignedIn}>
+                      <Stack.Screen name="(account)" />
+                    </Stack.Protected>
+                    <Stack.Protected guard={!isSignedIn}>
+                      {/* A transition would reveal the screen that the lock screen covered. */}
+                      <Stack.Screen name="sign-in" options={{ animation: 'none' }} />
+                      <Stack.Screen name="sign-up" />
+                      <Stack.Screen name="reset-password" />
+                    </Stack.Protected>
+                  </Stack>
+                </BottomSheetModalProvider>
+                <SnackbarHost />
+              </AppLock>
+            </MinimumVersionGuard>
           </ThemeProvider>
         </QueryClientProvider>
       </KeyboardProvider>
