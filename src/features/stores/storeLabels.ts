@@ -1,6 +1,7 @@
 import type { Tone } from '@/design-system/colors';
 import { summarizeStatus } from '@/domain/stores/openingHours';
 import { toInstant, type Interval, type LocalTime, type Schedule } from '@/domain/stores/schedule';
+import type { StoreRecord } from '@/domain/stores/storeIndex';
 import { countDaysUntil } from '@/domain/time/calendar';
 import { localizeText, t } from '@/i18n';
 import { formatDayAndMonth, formatWithPattern } from '@/i18n/dates';
@@ -9,6 +10,18 @@ import { formatDayAndMonth, formatWithPattern } from '@/i18n/dates';
 export function formatDistance(distanceKm: number): string {
   const fractionDigits = distanceKm < 9.95 ? 1 : 0;
   return t('stores.kilometers', { distance: Math.max(distanceKm, 0.1).toFixed(fractionDigits) });
+}
+
+/** The address with its city, unless the city is already one of its parts. */
+export function formatAddress(store: StoreRecord): string {
+  const address = localizeText(store.address);
+  const city = localizeText(store.city);
+  return address.split(/[,،]\s*/).includes(city) ? address : address + t('common.comma') + city;
+}
+
+/** "Today" or "Sunday". */
+export function formatWeekday(date: string, now: Date): string {
+  return countDaysUntil(date, now) === 0 ? t('common.today') : formatWithPattern(date, 'dddd');
 }
 
 /** Formats "21:00" as "9 PM" and "08:30" as "8:30 AM". */

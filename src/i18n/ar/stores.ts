@@ -60,7 +60,7 @@ export const stores = {
     anyTime: 'أي وقت',
     now: 'الآن',
     later: 'يوم وساعة',
-    earlier: 'أبكر بنصف ساعة',
+    earlierTime: 'أبكر بنصف ساعة',
     laterTime: 'بعد نصف ساعة',
     city: 'المدينة',
     allCities: 'كل المدن',
@@ -84,6 +84,7 @@ export const stores = {
     cluster: '{{stores}}، المفتوح منها {{openCount}}',
     marker: 'على الخريطة: {{name}}، {{status}}',
     clusterTitle: 'معارض هذه المنطقة',
+    outsideMap: 'موقعك خارج حدود هذه الخريطة.',
   },
   details: 'التفاصيل',
   favorite: 'في المفضلة',
@@ -101,6 +102,5 @@ export const stores = {
   copyAddress: 'نسخ العنوان',
   addressCopied: 'تم نسخ العنوان',
   openingHours: 'أوقات الدوام',
-  specialHours: 'مواعيد خاصة قادمة',
   atThisStore: 'خدمات المعرض',
 };

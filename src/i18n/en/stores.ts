@@ -56,7 +56,7 @@ export const stores = {
     anyTime: 'Any time',
     now: 'Now',
     later: 'Day and time',
-    earlier: '30 minutes earlier',
+    earlierTime: '30 minutes earlier',
     laterTime: '30 minutes later',
     city: 'City',
     allCities: 'All cities',
@@ -80,6 +80,7 @@ export const stores = {
     cluster: '{{stores}}, {{openCount}} open',
     marker: 'Map marker: {{name}}, {{status}}',
     clusterTitle: 'Stores in this area',
+    outsideMap: 'You are outside the area of this map.',
   },
   details: 'Details',
   favorite: 'Favorite',
@@ -97,6 +98,5 @@ export const stores = {
   copyAddress: 'Copy address',
   addressCopied: 'Address copied',
   openingHours: 'Opening hours',
-  specialHours: 'Coming up',
   atThisStore: 'At this store',
 };

@@ -1,0 +1,3 @@
+import { StoresTabScreen } from '@/features/stores';
+
+export default StoresTabScreen;

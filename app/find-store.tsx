@@ -1,0 +1,3 @@
+import { FindStoreScreen } from '@/features/stores';
+
+export default FindStoreScreen;

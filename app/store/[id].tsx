@@ -1,0 +1,3 @@
+import { StoreDetailScreen } from '@/features/stores';
+
+export default StoreDetailScreen;

@@ -1,0 +1,45 @@
+import { setStringAsync } from 'expo-clipboard';
+import Copy from 'lucide-react-native/icons/copy';
+import Phone from 'lucide-react-native/icons/phone';
+import Share from 'lucide-react-native/icons/share';
+
+import { showSnackbar } from '@/components/Snackbar';
+import { ToolbarButton } from '@/components/ToolbarButton';
+import type { Store } from '@/data/api/schema';
+import { Row } from '@/design-system/layout';
+import { useDevice } from '@/device/adapters';
+import { t } from '@/i18n';
+import { formatAddress } from '../storeLabels';
+import { buildShareText, openExternalUrl } from '../storeLinks';
+import { DirectionsButton } from './DirectionsButton';
+
+export function StoreActions({ store }: { store: Store }) {
+  const { shareSheet } = useDevice();
+  const dialString = store.phone?.replace(/[^\d+]/g, '');
+
+  async function copyAddress() {
+    await setStringAsync(formatAddress(store));
+    showSnackbar(t('stores.addressCopied'));
+  }
+
+  return (
+    <Row wrap gap={8}>
+      <DirectionsButton store={store} />
+      <Row gap={8}>
+        {!!dialString && (
+          <ToolbarButton
+            icon={Phone}
+            label={t('stores.call')}
+            onPress={() => openExternalUrl(`tel:${dialString}`)}
+          />
+        )}
+        <ToolbarButton
+          icon={Share}
+          label={t('stores.share')}
+          onPress={() => shareSheet.shareText(buildShareText(store))}
+        />
+        <ToolbarButton icon={Copy} label={t('stores.copyAddress')} onPress={copyAddress} />
+      </Row>
+    </Row>
+  );
+}

@@ -1,0 +1,125 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import SearchX from 'lucide-react-native/icons/search-x';
+import StoreIcon from 'lucide-react-native/icons/store';
+import { useEffect, useRef } from 'react';
+import { View } from 'react-native';
+
+import { Button } from '@/components/Button';
+import { EmptyState } from '@/components/EmptyState';
+import { SectionHeading } from '@/components/ListSection';
+import { QueryContent } from '@/components/QueryContent';
+import { SkeletonList } from '@/components/SkeletonBlock';
+import { StaleBanner } from '@/components/StaleBanner';
+import { SupportingText } from '@/components/Text';
+import { useStoresQuery } from '@/data/queries/catalog';
+import { Column } from '@/design-system/layout';
+import { SCREEN_PADDING } from '@/design-system/metrics';
+import type { StoreRecord } from '@/domain/stores/storeIndex';
+import { t } from '@/i18n';
+import type { StoreLocator } from '../hooks/useStoreLocator';
+import { buildListRows, type ListRow } from '../listRows';
+import { LocationBanner } from './LocationBanner';
+import { StoreListRow } from './StoreListRow';
+
+interface StoreListProps {
+  locator: StoreLocator;
+  selectedStoreId?: string;
+  /** The height at the list's lower edge that is covered or off screen. */
+  bottomInset: number;
+  onPressStore: (store: StoreRecord) => void;
+}
+
+export function StoreList({ locator, selectedStoreId, bottomInset, onPressStore }: StoreListProps) {
+  const query = useStoresQuery();
+  const listRef = useRef<FlashListRef<ListRow>>(null);
+  const rows = buildListRows(locator.results);
+  const selectedIndex = rows.findIndex(
+    row => row.kind === 'store' && row.result.store.id === selectedStoreId,
+  );
+
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [locator.filters]);
+  useEffect(() => {
+    if (selectedIndex >= 0)
+      void listRef.current?.scrollToIndex({ index: selectedIndex, animated: true });
+  }, [selectedIndex]);
+
+  return (
+    <FlashList
+      ref={listRef}
+      data={rows}
+      keyExtractor={row => row.key}
+      getItemType={row => row.kind}
+      // The list would otherwise follow its first row when a position changes the order.
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      contentContainerStyle={{ paddingHorizontal: SCREEN_PADDING, paddingBottom: bottomInset }}
+      ListHeaderComponent={
+        // The empty view adds a gap below the banners only when there is one.
+        <Column gap={8}>
+          <StaleBanner query={query} />
+          {rows.length > 0 && <LocationBanner location={locator.location} />}
+          <View />
+        </Column>
+      }
+      ListEmptyComponent={
+        <QueryContent query={query} skeleton={<SkeletonList rowCount={8} />}>
+          {stores =>
+            stores.length === 0 ? (
+              <EmptyState
+                icon={StoreIcon}
+                title={t('stores.emptyTitle')}
+                message={t('stores.emptyMessage')}
+              >
+                <Button label={t('common.refresh')} onPress={query.refetch} />
+              </EmptyState>
+            ) : (
+              <EmptyState
+                icon={SearchX}
+                title={t('stores.noMatchTitle')}
+                message={t('stores.noMatchMessage')}
+              >
+                <Button label={t('stores.showAll')} onPress={locator.clearFilters} />
+              </EmptyState>
+            )
+          }
+        </QueryContent>
+      }
+      renderItem={({ item: row, index }) =>
+        row.kind === 'heading' ? (
+          <SupportingText
+            role="heading"
+            weight="semibold"
+            style={{ paddingHorizontal: 4, paddingBottom: 8 }}
+          >
+            {t(row.key)}
+          </SupportingText>
+        ) : (
+          <StoreListRow
+            row={row}
+            locator={locator}
+            isSelected={index === selectedIndex}
+            onPress={() => onPressStore(row.result.store)}
+          />
+        )
+      }
+    />
+  );
+}
+
+/** "56 stores" and the sort order, once there are matches. */
+export function ResultSummary({ locator: { results, location } }: { locator: StoreLocator }) {
+  if (results.matches.length === 0) return null;
+  return (
+    <SectionHeading
+      title={t('stores.count', { count: results.matches.length })}
+      trailing={
+        <SupportingText weight="medium">
+          {t(location.position ? 'stores.nearestFirst' : 'stores.alphabetical')}
+        </SupportingText>
+      }
+    />
+  );
+}
