@@ -45,10 +45,10 @@ test('with location allowed, stores are nearest first and the position is never 
   await expect
     .poll(() => readStoreRowLabels(page))
     .toEqual([
-      expect.stringMatching(/^Aqaba Store, .* 0\.4 km$/),
-      expect.stringMatching(/^Aqaba Ninth District Store, .* 3\.9 km$/),
-      expect.stringMatching(/^Petra Store, .* 99 km$/),
-      expect.stringMatching(/^Ma'an Store, .* 102 km$/),
+      expect.stringMatching(/^Aqaba Store, .* 0\.4\skm$/),
+      expect.stringMatching(/^Aqaba Ninth District Store, .* 3\.9\skm$/),
+      expect.stringMatching(/^Petra Store, .* 99\skm$/),
+      expect.stringMatching(/^Ma'an Store, .* 102\skm$/),
     ]);
   expect(requests.join()).not.toContain('29.52');
 });

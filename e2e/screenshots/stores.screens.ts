@@ -11,14 +11,14 @@ import {
   searchStores,
   setAmmanTime,
 } from '../support/stores';
-import { test } from '../support/test';
+import { expect, test } from '../support/test';
 import { API_URL } from '../support/urls';
 
 const STORES_URL = '**/v1/catalog/stores';
 
 async function captureRoute(page: Page, path: string, expectedText: string, name: string) {
   await page.goto(path);
-  await getVisibleText(page, expectedText).waitFor();
+  await expect(getVisibleText(page, expectedText)).toBeInViewport();
   await captureScreen(page, name);
 }
 
@@ -30,11 +30,12 @@ test('map, selection and detail', async ({ page }) => {
   await getVisibleText(page, t('stores.nearestFirst')).waitFor();
   await captureScreen(page, 'stores', { isMainScreen: true });
   await getStoreRows(page).first().click();
-  await tapButton(page, t('stores.addFavorite'));
   await captureScreen(page, 'stores-selected', { isMainScreen: true });
   await tapButton(page, t('stores.details'));
+  await tapButton(page, t('stores.addFavorite'));
   await captureScreen(page, 'store-detail', { isMainScreen: true });
   await tapButton(page, t('stores.directions'));
+  await expect(page.getByRole('link').last()).toBeInViewport();
   await captureScreen(page, 'store-directions');
 });
 
@@ -98,7 +99,7 @@ test('loading, failed and empty', async ({ page }) => {
     store: '/store/amman_abdali',
   })) {
     await page.goto(path);
-    await page.getByRole('progressbar', { name: t('common.loading') }).waitFor();
+    await expect(page.getByRole('progressbar', { name: t('common.loading') })).toBeInViewport();
     await captureScreen(page, `${name}-loading`);
   }
   await page.route(STORES_URL, route => route.abort());

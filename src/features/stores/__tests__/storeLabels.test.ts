@@ -47,10 +47,10 @@ it('uses Levantine month names in Arabic', () => {
 });
 
 it.each([
-  [0.01, '0.1 km'],
-  [0.84, '0.8 km'],
-  [9.96, '10 km'],
-  [283.4, '283 km'],
+  [0.01, '0.1\u00A0km'],
+  [0.84, '0.8\u00A0km'],
+  [9.96, '10\u00A0km'],
+  [283.4, '283\u00A0km'],
 ])('formats %d km as "%s"', (distanceKm, expected) => {
   expect(formatDistance(distanceKm)).toBe(expected);
 });

@@ -7,8 +7,8 @@ import { playSelectionHaptic } from '@/device/haptics';
 import { t } from '@/i18n';
 import { toggleFavoriteStore, useFavoriteStoreIds } from '../favorites';
 
-export const FilledStar: LucideIcon = forwardRef(function FilledStar(props, ref) {
-  return <Star {...props} ref={ref} fill={props.color} />;
+export const FilledStar: LucideIcon = forwardRef(function FilledStar(props, _ref) {
+  return <Star {...props} fill={props.color} />;
 });
 
 export function FavoriteButton({ storeId }: { storeId: string }) {

@@ -6,10 +6,8 @@ import { useState } from 'react';
 import { Chip } from '@/components/Chip';
 import { ChipBar } from '@/components/ChipBar';
 import { SearchInput } from '@/components/SearchInput';
-import { listCities } from '@/domain/stores/storeIndex';
 import { localizeText, t } from '@/i18n';
 import { useFavoriteStoreIds } from '../favorites';
-import { useStoreIndex } from '../hooks/useStoreIndex';
 import type { StoreLocator } from '../hooks/useStoreLocator';
 import { formatVisitTime } from '../storeLabels';
 import { FacilityChips } from './FacilityChips';
@@ -33,11 +31,10 @@ export function StoreSearchInput({ locator, ...inputProps }: StoreSearchInputPro
 }
 
 export function FilterBar({ locator }: { locator: StoreLocator }) {
-  const { filters, updateFilters, now } = locator;
+  const { filters, updateFilters, cities, now } = locator;
   const { openAt, isFavoritesOnly } = filters;
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const hasFavorites = useFavoriteStoreIds().length > 0;
-  const cities = listCities(useStoreIndex());
   const city = cities.find(({ en }) => en === filters.city);
   const filterCount = [openAt, city, ...filters.facilities].filter(Boolean).length;
   return (
@@ -79,9 +76,7 @@ export function FilterBar({ locator }: { locator: StoreLocator }) {
         )}
         <FacilityChips locator={locator} />
       </ChipBar>
-      {isSheetOpen && (
-        <FilterSheet locator={locator} cities={cities} onClose={() => setIsSheetOpen(false)} />
-      )}
+      {isSheetOpen && <FilterSheet locator={locator} onClose={() => setIsSheetOpen(false)} />}
     </>
   );
 }

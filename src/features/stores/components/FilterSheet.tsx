@@ -5,7 +5,6 @@ import { LinkButton } from '@/components/LinkButton';
 import { SectionHeading } from '@/components/ListSection';
 import { SegmentedControl } from '@/components/SegmentedControl';
 import { Sheet } from '@/components/Sheet';
-import type { LocalizedText } from '@/data/api/schema';
 import { Row } from '@/design-system/layout';
 import { localizeText, t } from '@/i18n';
 import type { StoreLocator } from '../hooks/useStoreLocator';
@@ -14,13 +13,12 @@ import { getDefaultVisitTime, VisitTimePicker } from './VisitTimePicker';
 
 interface FilterSheetProps {
   locator: StoreLocator;
-  cities: LocalizedText[];
   onClose: () => void;
 }
 
 /** Each change applies at once, so that the button shows how many stores are left. */
-export function FilterSheet({ locator, cities, onClose }: FilterSheetProps) {
-  const { filters, updateFilters, clearFilters, results, now } = locator;
+export function FilterSheet({ locator, onClose }: FilterSheetProps) {
+  const { filters, updateFilters, clearFilters, results, cities, now } = locator;
   const { openAt } = filters;
   const openAtBySegment = {
     anyTime: undefined,

@@ -1,11 +1,13 @@
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import CalendarOff from 'lucide-react-native/icons/calendar-off';
 
-import { Banner } from '@/components/Banner';
 import { Card } from '@/components/Card';
+import { Icon } from '@/components/Icon';
 import { SectionHeading } from '@/components/ListSection';
 import { SupportingText, Text, type TextProps } from '@/components/Text';
 import { Column, Row } from '@/design-system/layout';
+import { RADII } from '@/design-system/metrics';
+import { useColors } from '@/design-system/useColors';
 import {
   listUpcomingSpecialHours,
   listWeekHours,
@@ -14,6 +16,7 @@ import {
   type Schedule,
   type SpecialHours,
 } from '@/domain/stores/schedule';
+import { joinParts } from '@/domain/text/bidi';
 import { localizeText, t } from '@/i18n';
 import { formatDayAndMonth } from '@/i18n/dates';
 import { formatInterval, formatWeekday } from '../storeLabels';
@@ -34,9 +37,7 @@ export function OpeningHours({ schedule, now }: { schedule: Schedule; now: Date 
           />
         ))}
       </Card>
-      {listUpcomingSpecialHours(schedule, now, UPCOMING_DAY_COUNT).map(specialHours => (
-        <SpecialHoursBanner key={specialHours.startDate} {...specialHours} />
-      ))}
+      <UpcomingHours ranges={listUpcomingSpecialHours(schedule, now, UPCOMING_DAY_COUNT)} />
     </Column>
   );
 }
@@ -64,16 +65,31 @@ function DayRow({ day, name, isToday }: { day: DayHours; name: string; isToday: 
   );
 }
 
-function SpecialHoursBanner({ label, startDate, endDate, intervals }: SpecialHours) {
-  const dates = [...new Set([startDate, endDate])].map(formatDayAndMonth).join(' – ');
+function UpcomingHours({ ranges }: { ranges: SpecialHours[] }) {
+  const backgroundColor = useColors().accentContainer;
+  if (ranges.length === 0) return null;
   return (
-    <Banner
-      tone="accent"
-      icon={intervals.length > 0 ? CalendarClock : CalendarOff}
-      title={`${localizeText(label)} · ${dates}`}
-      message={`\n${formatIntervals(intervals).join(t('common.comma'))}`}
-    />
+    <Column gap={12} style={{ padding: 16, borderRadius: RADII.card, backgroundColor }}>
+      {ranges.map(({ label, startDate, endDate, intervals }) => (
+        <Row key={startDate} accessible gap={12}>
+          <Icon icon={intervals.length > 0 ? CalendarClock : CalendarOff} color="accent" />
+          <Column flex={1}>
+            <SupportingText weight="semibold" color="accent">
+              {joinParts(localizeText(label), formatDateRange(startDate, endDate))}
+            </SupportingText>
+            <SupportingText color="accent">
+              {formatIntervals(intervals).join(t('common.comma'))}
+            </SupportingText>
+          </Column>
+        </Row>
+      ))}
+    </Column>
   );
+}
+
+function formatDateRange(startDate: string, endDate: string): string {
+  const start = formatDayAndMonth(startDate);
+  return startDate === endDate ? start : `${start} – ${formatDayAndMonth(endDate)}`;
 }
 
 function formatIntervals(intervals: Interval[]): string[] {

@@ -16,12 +16,6 @@ import { DirectionsButton } from './DirectionsButton';
 export function StoreActions({ store }: { store: Store }) {
   const { shareSheet } = useDevice();
   const dialString = store.phone?.replace(/[^\d+]/g, '');
-
-  async function copyAddress() {
-    await setStringAsync(formatAddress(store));
-    showSnackbar(t('stores.addressCopied'));
-  }
-
   return (
     <Row wrap gap={8}>
       <DirectionsButton store={store} />
@@ -38,8 +32,17 @@ export function StoreActions({ store }: { store: Store }) {
           label={t('stores.share')}
           onPress={() => shareSheet.shareText(buildShareText(store))}
         />
-        <ToolbarButton icon={Copy} label={t('stores.copyAddress')} onPress={copyAddress} />
       </Row>
     </Row>
+  );
+}
+
+export function CopyAddressButton({ store }: { store: Store }) {
+  async function copyAddress() {
+    await setStringAsync(formatAddress(store));
+    showSnackbar(t('stores.addressCopied'));
+  }
+  return (
+    <ToolbarButton isPlain icon={Copy} label={t('stores.copyAddress')} onPress={copyAddress} />
   );
 }

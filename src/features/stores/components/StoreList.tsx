@@ -55,7 +55,10 @@ export function StoreList({ locator, selectedStoreId, bottomInset, onPressStore 
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
-      contentContainerStyle={{ paddingHorizontal: SCREEN_PADDING, paddingBottom: bottomInset }}
+      contentContainerStyle={{
+        paddingHorizontal: SCREEN_PADDING,
+        paddingBottom: bottomInset + SCREEN_PADDING,
+      }}
       ListHeaderComponent={
         // The empty view adds a gap below the banners only when there is one.
         <Column gap={8}>
@@ -92,7 +95,7 @@ export function StoreList({ locator, selectedStoreId, bottomInset, onPressStore 
           <SupportingText
             role="heading"
             weight="semibold"
-            style={{ paddingHorizontal: 4, paddingBottom: 8 }}
+            style={{ paddingHorizontal: 4, paddingTop: index > 0 ? 16 : 0, paddingBottom: 8 }}
           >
             {t(row.key)}
           </SupportingText>
@@ -111,6 +114,7 @@ export function StoreList({ locator, selectedStoreId, bottomInset, onPressStore 
 
 /** "56 stores" and the sort order, once there are matches. */
 export function ResultSummary({ locator: { results, location } }: { locator: StoreLocator }) {
+  if (results.openingNext.length > 0) return <SectionHeading title={t('stores.noneOpenNearby')} />;
   if (results.matches.length === 0) return null;
   return (
     <SectionHeading

@@ -1,6 +1,6 @@
 import BottomSheet from '@gorhom/bottom-sheet';
 import List from 'lucide-react-native/icons/list';
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { Keyboard, useWindowDimensions, View } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -9,6 +9,7 @@ import { StyleSheet } from 'react-native-unistyles';
 import { SheetBackground, SheetHandle } from '@/components/SheetChrome';
 import { BackButton } from '@/components/TitleBar';
 import { ToolbarButton } from '@/components/ToolbarButton';
+import { useStoresQuery } from '@/data/queries/catalog';
 import { Column, Row } from '@/design-system/layout';
 import { CARD_GAP, SCREEN_PADDING } from '@/design-system/metrics';
 import { playSelectionHaptic } from '@/device/haptics';
@@ -51,6 +52,14 @@ export function StoresMapLayout({ locator, isTab, onShowList }: StoresMapLayoutP
   const offscreenHeight = expandedHeight - (snapPoints[sheetIndex] ?? 0);
   const viewport = { width, height, topInset: toolbarHeight, bottomInset: halfHeight };
   const camera = useMapCamera(locator, viewport);
+
+  // An error or empty state does not fit into the half-height sheet.
+  const { matches, openingNext } = locator.results;
+  const isEmpty = !useStoresQuery().isPending && matches.length + openingNext.length === 0;
+  useEffect(() => {
+    if (isEmpty) sheetRef.current?.expand();
+    else if (!Keyboard.isVisible()) sheetRef.current?.snapToIndex(HALF_SHEET_INDEX);
+  }, [isEmpty]);
 
   function selectStore(store: StoreRecord) {
     if (store.id === selectedStoreId) return openStoreDetail(store);

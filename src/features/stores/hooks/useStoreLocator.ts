@@ -1,5 +1,6 @@
 import { useState } from 'react';
 
+import { listCities } from '@/domain/stores/storeIndex';
 import { findStores, type StoreFilters } from '@/domain/stores/storeResults';
 import { useFavoriteStoreIds } from '../favorites';
 import { useStatusTime } from './useStatusTime';
@@ -26,6 +27,7 @@ export function useStoreLocator() {
   const storeIds = filters.isFavoritesOnly ? favoriteIds : undefined;
   return {
     results: findStores(index, { ...filters, storeIds }, location.position, now),
+    cities: listCities(index),
     location,
     now,
     filters,

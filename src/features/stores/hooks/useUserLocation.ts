@@ -16,12 +16,15 @@ export interface UserLocation {
 export function useUserLocation(): UserLocation {
   const { location } = useDevice();
   // With a staleTime of 0, returning from Settings checks the access again.
-  const accessQuery = useQuery(
+  const { data: access, refetch: refetchAccess } = useQuery(
     { queryKey: ['location', 'access'], queryFn: () => location.getAccess(), staleTime: 0 },
     publicQueryClient,
   );
-  const access = accessQuery.data;
-  const positionQuery = useQuery(
+  const {
+    data: position,
+    isFetching,
+    refetch: refetchPosition,
+  } = useQuery(
     {
       queryKey: ['location', 'position'],
       queryFn: () => location.getPosition(),
@@ -31,13 +34,12 @@ export function useUserLocation(): UserLocation {
   );
 
   async function requestPosition() {
-    if (access === 'granted') await positionQuery.refetch();
+    if (access === 'granted') await refetchPosition();
     else if (access) await location.requestAccess(access);
-    await accessQuery.refetch();
+    await refetchAccess();
   }
 
   if (access !== 'granted') return { status: access ?? 'checking', requestPosition };
-  if (positionQuery.data)
-    return { status: 'located', position: positionQuery.data, requestPosition };
-  return { status: positionQuery.isFetching ? 'locating' : 'noFix', requestPosition };
+  if (position) return { status: 'located', position, requestPosition };
+  return { status: isFetching ? 'locating' : 'noFix', requestPosition };
 }

@@ -13,14 +13,14 @@ import { SupportingText, Text } from '@/components/Text';
 import { TitleBar } from '@/components/TitleBar';
 import type { Store } from '@/data/api/schema';
 import { useStoresQuery } from '@/data/queries/catalog';
-import { Column } from '@/design-system/layout';
+import { Column, Row } from '@/design-system/layout';
 import { CARD_GAP, MIN_TOUCH_SIZE, RADII, SCREEN_PADDING } from '@/design-system/metrics';
 import { getDistanceKm } from '@/domain/stores/coordinates';
 import { joinParts } from '@/domain/text/bidi';
 import { localizeText, t } from '@/i18n';
 import { FacilityList } from '../components/FacilityList';
 import { OpeningHours } from '../components/OpeningHours';
-import { StoreActions } from '../components/StoreActions';
+import { CopyAddressButton, StoreActions } from '../components/StoreActions';
 import { StoreDetailHeader } from '../components/StoreDetailHeader';
 import { StoreStatusText } from '../components/StoreStatusText';
 import { useStatusTime } from '../hooks/useStatusTime';
@@ -57,8 +57,13 @@ function StoreDetail({ store }: { store: Store }) {
             <Text role="heading" variant="display">
               {localizeText(store.name)}
             </Text>
-            <SupportingText>{joinParts(formatAddress(store), distance)}</SupportingText>
-            <StoreStatusText store={store} />
+            <Row gap={8}>
+              <Column flex={1} gap={2}>
+                <SupportingText>{joinParts(formatAddress(store), distance)}</SupportingText>
+                <StoreStatusText store={store} />
+              </Column>
+              <CopyAddressButton store={store} />
+            </Row>
           </Column>
           <StoreActions store={store} />
           <StaleBanner query={query} />
