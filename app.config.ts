@@ -21,6 +21,9 @@ if (variantName === 'production' && !apiUrl.startsWith('https://')) {
   throw new Error(`EXPO_PUBLIC_API_URL is "${apiUrl}", expected an https:// URL in production`);
 }
 
+// Optional. Without it, Stores on Android is a list with no map.
+const androidGoogleMapsApiKey = process.env.ANDROID_MAPS_API_KEY;
+
 const config: ExpoConfig = {
   name: variant.name,
   slug: 'sila',
@@ -52,6 +55,8 @@ const config: ExpoConfig = {
     'expo-router',
     'expo-font',
     'expo-web-browser',
+    './plugins/withMapTiles',
+    ['react-native-maps', { androidGoogleMapsApiKey }],
     ['expo-contacts', { contactsPermission: englishTexts.ios.NSContactsUsageDescription }],
     ['expo-local-authentication', { faceIDPermission: englishTexts.ios.NSFaceIDUsageDescription }],
     ['expo-localization', { supportedLocales: ['ar', 'en'] }],
@@ -71,6 +76,7 @@ const config: ExpoConfig = {
       { image: './assets/logo-mark.png', imageWidth: 220, backgroundColor: BRAND_COLOR },
     ],
   ],
+  extra: { hasAndroidMapsKey: !!androidGoogleMapsApiKey },
   experiments: { reactCompiler: true },
 };
 

@@ -2,6 +2,7 @@ import type { DeviceAdapters } from '@/device/adapters';
 import { FakePushService } from './fakePushService';
 import { createFakeLocation } from './fakeLocation';
 import { FakeWebView } from './FakeWebView';
+import { createFakeMap } from './fakeMap';
 
 export function createFakeDevice(): DeviceAdapters {
   let storedToken: string | null = null;
@@ -15,6 +16,8 @@ export function createFakeDevice(): DeviceAdapters {
     pushService: new FakePushService(),
     systemAppearance: { setMode: jest.fn() },
     location: createFakeLocation(),
+    map: createFakeMap(),
+    shareSheet: { shareText: jest.fn() },
     tokenStorage: {
       readToken: async () => storedToken,
       writeToken: async token => void (storedToken = token),

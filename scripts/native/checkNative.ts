@@ -1,6 +1,7 @@
 // Exports the production bundles and generates the native projects, without a platform SDK.
 import { runExpo } from '../expoCli';
 import { checkBundles } from './checkBundles';
+import { checkMapTiles } from './checkMapTiles';
 import { checkPermissions } from './checkPermissions';
 import { generateNativeProjects } from './nativeProjects';
 
@@ -11,6 +12,7 @@ const bytecodeFlags =
 
 generateNativeProjects(environment);
 checkPermissions();
+checkMapTiles();
 
 runExpo(['export', '-p', 'ios', '-p', 'android', '--source-maps', ...bytecodeFlags], environment);
 checkBundles();

@@ -20,6 +20,7 @@ func servePreview(ctx context.Context, directory string, port int) error {
 	routes := http.NewServeMux()
 	routes.Handle("/_expo/", files)
 	routes.Handle("/assets/", files)
+	routes.Handle("/map-tiles/", files)
 	routes.HandleFunc("/", func(writer http.ResponseWriter, request *http.Request) {
 		http.ServeFile(writer, request, filepath.Join(directory, "index.html"))
 	})

@@ -31,6 +31,8 @@ export const userQueryClient = createQueryClient();
 
 /** Catalog data, which outlives a session. Pass it as the second argument of `useQuery`. */
 export const publicQueryClient = createQueryClient();
+// No provider mounts this client, and only a mounted one refetches on focus and on reconnect.
+publicQueryClient.mount();
 
 /** Restores the PERSISTED queries and keeps saving them until the returned function is called. */
 export async function persistQueries(queryClient: QueryClient, storage: AsyncStorage) {

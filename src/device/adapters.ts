@@ -6,6 +6,8 @@ import type { PushService } from './pushService';
 import type { SystemAppearance } from './systemAppearance';
 import type { LocationProvider } from './location';
 import type { WebViewComponent } from './webView';
+import type { MapProvider } from './map';
+import type { ShareSheet } from './shareSheet';
 
 /** What a browser lacks. Each entry point passes its own implementations to `registerApp`. */
 export interface DeviceAdapters {
@@ -18,6 +20,8 @@ export interface DeviceAdapters {
   pushService: PushService;
   systemAppearance: SystemAppearance;
   location: LocationProvider;
+  map: MapProvider;
+  shareSheet: ShareSheet;
   tokenStorage: TokenStorage;
   WebView: WebViewComponent;
 }

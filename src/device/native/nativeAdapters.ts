@@ -8,6 +8,8 @@ import { layoutDirection } from './layoutDirection';
 import { pushService } from './pushService';
 import { systemAppearance } from './systemAppearance';
 import { location } from './location';
+import { map } from './map';
+import { shareSheet } from './shareSheet';
 import { tokenStorage } from './tokenStorage';
 import { WebView } from './WebView';
 
@@ -21,6 +23,8 @@ export const nativeAdapters: DeviceAdapters = {
   pushService,
   systemAppearance,
   location,
+  map,
+  shareSheet,
   tokenStorage,
   WebView,
 };

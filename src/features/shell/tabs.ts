@@ -4,6 +4,7 @@ import History from 'lucide-react-native/icons/history';
 import House from 'lucide-react-native/icons/house';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
+import MapPin from 'lucide-react-native/icons/map-pin';
 
 import type { LineType } from '@/domain/lines/lineType';
 import type { MessageKey } from '@/i18n';
@@ -36,5 +37,6 @@ export const TABS: TabDefinition[] = [
     labelKey: 'shell.tabs.offers',
     lineTypes: ['postpaid'],
   },
+  { routeName: 'stores', icon: MapPin, labelKey: 'shell.tabs.stores' },
   { routeName: 'more', icon: LayoutGrid, labelKey: 'shell.tabs.more' },
 ];

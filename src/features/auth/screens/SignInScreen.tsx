@@ -11,7 +11,7 @@ import { Button } from '@/components/Button';
 import { LinkButton } from '@/components/LinkButton';
 import { PasswordField } from '@/components/PasswordField';
 import { useSignInMutation } from '@/data/queries/authentication';
-import { Column } from '@/design-system/layout';
+import { Column, Row } from '@/design-system/layout';
 import { SCREEN_PADDING } from '@/design-system/metrics';
 import { t } from '@/i18n';
 import { EmailField } from '../components/EmailField';
@@ -64,6 +64,12 @@ export function SignInScreen() {
             label={t('auth.createAccount')}
             onPress={() => router.navigate('/sign-up')}
           />
+          <Row justify="center" gap={32} style={{ paddingVertical: 12 }}>
+            <LinkButton
+              label={t('stores.findStore')}
+              onPress={() => router.navigate('/find-store')}
+            />
+          </Row>
         </Column>
       </View>
     </KeyboardAwareScrollView>
