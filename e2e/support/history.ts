@@ -1,0 +1,77 @@
+import type { Page } from '@playwright/test';
+
+import type { PaymentIntent, SavedCard, Transaction } from '@/data/api/schema';
+import { callControl, createSubscriber, PLANS, TEST_CARDS, type Subscriber } from './control';
+import { API_URL } from './urls';
+
+/**
+ * A subscriber with two lines and four transactions: a recharge of 10, a renewal of 5 from the
+ * balance, a declined recharge of 3, and a bill payment of 24.150 at a store.
+ */
+export async function createSubscriberWithHistory({ nickname = 'My line' } = {}) {
+  const subscriber = await createSubscriber(
+    [{ nickname }, { nickname: 'Work', planCode: PLANS.postpaid }],
+    [TEST_CARDS.declined, TEST_CARDS.approved],
+  );
+  const recharge = await rechargeFirstLine(subscriber, TEST_CARDS.approved, 10_000);
+  await payIntent(
+    subscriber,
+    { type: 'renewal', lineId: subscriber.lines[0]!.id, method: 'balance' },
+    5000,
+  );
+  const declinedRecharge = await rechargeFirstLine(subscriber, TEST_CARDS.declined, 3000);
+  const bill = { msisdn: subscriber.lines[1]!.msisdn, amountFils: 24_150 };
+  await callControl('/invoices', bill);
+  await callControl('/external-payments', bill);
+  return { subscriber, recharge, declinedRecharge };
+}
+
+export async function rechargeFirstLine(
+  subscriber: Subscriber,
+  cardNumber: string,
+  amountFils: number,
+) {
+  const cards = await requestApi<SavedCard[]>(subscriber, '/v1/cards');
+  const savedCardId = cards.find(card => cardNumber.endsWith(card.last4))?.id;
+  const lineId = subscriber.lines[0]!.id;
+  return payIntent(
+    subscriber,
+    { type: 'recharge', lineId, amountFils, method: 'card', savedCardId },
+    amountFils,
+  );
+}
+
+function payIntent(subscriber: Subscriber, intent: PaymentIntent, quotedTotalFils: number) {
+  return requestApi<Transaction>(subscriber, '/v1/transactions', { intent, quotedTotalFils });
+}
+
+async function requestApi<Result>(
+  { token }: Subscriber,
+  path: string,
+  body?: object,
+): Promise<Result> {
+  const response = await fetch(API_URL + path, {
+    method: body ? 'POST' : 'GET',
+    body: JSON.stringify(body),
+    headers: {
+      Authorization: `Bearer ${token}`,
+      'Content-Type': 'application/json',
+      'Idempotency-Key': crypto.randomUUID(),
+    },
+  });
+  if (!response.ok)
+    throw new Error(`${path} returned ${response.status}: ${await response.text()}`);
+  return response.json();
+}
+
+/** Opens a filter chip's sheet and selects an option. */
+export async function selectFilter(page: Page, chipName: string, optionName: string) {
+  await page.getByRole('button', { name: chipName, exact: true }).click();
+  await page.getByRole('dialog').getByRole('radio', { name: optionName }).click();
+  await page.getByRole('dialog').waitFor({ state: 'detached' });
+}
+
+/** The page that the preview shows in place of a PDF. */
+export function getDocumentPage(page: Page) {
+  return page.getByTitle('Document', { exact: true }).contentFrame();
+}
