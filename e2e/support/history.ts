@@ -1,7 +1,8 @@
 import type { Page } from '@playwright/test';
 
 import type { PaymentIntent, SavedCard, Transaction } from '@/data/api/schema';
-import { callControl, createSubscriber, PLANS, TEST_CARDS, type Subscriber } from './control';
+import { createInvoice, payAtStore } from './bills';
+import { createSubscriber, PLANS, TEST_CARDS, type Subscriber } from './control';
 import { API_URL } from './urls';
 
 /**
@@ -20,9 +21,8 @@ export async function createSubscriberWithHistory({ nickname = 'My line' } = {})
     5000,
   );
   const declinedRecharge = await rechargeFirstLine(subscriber, TEST_CARDS.declined, 3000);
-  const bill = { msisdn: subscriber.lines[1]!.msisdn, amountFils: 24_150 };
-  await callControl('/invoices', bill);
-  await callControl('/external-payments', bill);
+  await createInvoice(subscriber.lines[1]!.msisdn, { amountFils: 24_150 });
+  await payAtStore(subscriber.lines[1]!.msisdn, 24_150);
   return { subscriber, recharge, declinedRecharge };
 }
 

@@ -70,6 +70,20 @@ it('loads the next page at the end of the list', async () => {
   expect(screen.getByText('Refund')).toBeOnTheScreen();
 });
 
+it('stops requesting a page that fails, and says so', async () => {
+  const server = createHistoryServer();
+  server.setResponse('get', '/v1/transactions', () => {
+    server.setNetworkFailure('get', '/v1/transactions');
+    return { items: [buildTransaction()], nextCursor: 'page-2' };
+  });
+  await renderHistory(server);
+
+  for (let second = 0; second < 5; second++) await advanceTime(1000);
+
+  expect(screen.getByText("Older transactions didn't load.")).toBeVisible();
+  expect(listQueries(server)).toEqual([{}, { cursor: 'page-2' }, { cursor: 'page-2' }]);
+});
+
 it('keeps only the first page on the phone', async () => {
   await renderHistory(createServerWithTwoPages());
 

@@ -1,5 +1,5 @@
-import * as Linking from 'expo-linking';
 import { screen } from 'expo-router/testing-library';
+import { Linking } from 'react-native';
 
 import { buildHome, buildLine, buildTransaction } from '@test/records';
 import { advanceTime, pressButton, renderApp } from '@test/renderApp';

@@ -1,6 +1,6 @@
-import { openURL } from 'expo-linking';
 import Mail from 'lucide-react-native/icons/mail';
 import Phone from 'lucide-react-native/icons/phone';
+import { Linking } from 'react-native';
 
 import { DisclosureIcon } from '@/components/Icon';
 import { ListItem } from '@/components/ListItem';
@@ -59,5 +59,5 @@ export function ReportProblemSheet({ reference, summary = '', onClose }: ReportP
 }
 
 function openContactUrl(url: string) {
-  openURL(url).catch(() => showSnackbar(t('history.report.noApp')));
+  Linking.openURL(url).catch(() => showSnackbar(t('history.report.noApp')));
 }

@@ -18,6 +18,7 @@ import {
 import { Column } from '@/design-system/layout';
 import { CARD_GAP, SCREEN_PADDING } from '@/design-system/metrics';
 import { t } from '@/i18n';
+import { useNextPageRequest } from '../hooks/useNextPageRequest';
 import { buildMonthRows } from '../monthRows';
 import { MonthHeading } from './MonthHeading';
 import { TransactionRow } from './TransactionRow';
@@ -38,8 +39,7 @@ export function TransactionList({ filter, header, emptyState }: TransactionListP
   const refetch = () => refreshTransactions(filter);
   const refreshProps = usePullToRefresh(refetch);
   const { data, error, dataUpdatedAt, isFetching, hasNextPage, isFetchNextPageError } = query;
-  // A page request must not cancel a refresh that is in flight.
-  const loadNextPage = () => query.fetchNextPage({ cancelRefetch: false });
+  const requestNextPage = useNextPageRequest(query);
 
   return (
     <FlashList
@@ -64,7 +64,7 @@ export function TransactionList({ filter, header, emptyState }: TransactionListP
           />
         )
       }
-      onEndReached={loadNextPage}
+      onEndReached={requestNextPage}
       onEndReachedThreshold={1}
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardDismissMode="on-drag"
@@ -92,7 +92,7 @@ export function TransactionList({ filter, header, emptyState }: TransactionListP
             <Banner
               tone="warning"
               message={t('history.olderFailed')}
-              action={{ label: t('common.retry'), onPress: loadNextPage }}
+              action={{ label: t('common.retry'), onPress: query.fetchNextPage }}
             />
           ) : (
             hasNextPage && <Spinner />
