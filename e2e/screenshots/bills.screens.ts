@@ -34,8 +34,9 @@ test('bills of the test login', async ({ page, context }) => {
   await page.goto('/');
   await signIn(page, testLogin);
   await getVisibleText(page, t('bills.totalDue')).waitFor();
-  await captureScreen(page, 'bills-total-due');
+  await captureScreen(page, 'bills-total-due', { isMainScreen: true });
   await openLineSwitcher(page);
+  await captureScreen(page, 'bills-total-due-switcher');
   await tapButton(page, /^Work/);
   await tapButton(page, t('home.viewBills'));
   await getVisibleText(page, t('bills.statuses.unpaid')).waitFor();
@@ -56,7 +57,8 @@ test('bills of the test login', async ({ page, context }) => {
 });
 
 test('bills without content', async ({ page }) => {
-  const { promise: failureGate, resolve: failRequests } = Promise.withResolvers<void>();
+  let failRequests = () => {};
+  const failureGate = new Promise<void>(resolve => (failRequests = resolve));
   await page.route(INVOICE_LIST_URL, async route => {
     await failureGate;
     await route.fulfill({ status: 500, headers: { 'Access-Control-Allow-Origin': '*' } });

@@ -1,6 +1,6 @@
 export const bills = {
   title: 'الفواتير',
-  search: 'بحث',
+  search: 'البحث في الدفعات',
   tabs: {
     invoices: 'الفواتير',
     payments: 'سجل الدفعات',

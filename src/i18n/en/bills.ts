@@ -1,6 +1,6 @@
 export const bills = {
   title: 'Bills',
-  search: 'Search',
+  search: 'Search payments',
   tabs: {
     invoices: 'Invoices',
     payments: 'Payment history',

@@ -86,3 +86,13 @@ it('shows the total due across lines on the Home of a prepaid line', async () =>
   expect(screen.getByText('57.210 JOD')).toBeVisible();
   expect(screen.getByText('Overdue')).toBeVisible();
 });
+
+it("opens a search of the line's transactions", async () => {
+  const { server } = await renderApp({ server: createBillsServer() });
+  await pressButton('View bills');
+
+  await pressButton('Search payments');
+
+  expect(screen.getByPlaceholderText('Reference, number or amount')).toBeVisible();
+  expect(server.listRequests('get', '/v1/transactions')[0]?.query.lineId).toBe('line-1');
+});

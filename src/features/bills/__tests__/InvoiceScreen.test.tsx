@@ -1,9 +1,10 @@
 import { screen } from 'expo-router/testing-library';
 
 import type { InvoiceDetail, InvoiceItem } from '@/data/api/schema';
+import { userQueryClient } from '@/data/queryClients';
 import { buildBilledLine, buildInvoice, createBillsServer } from '@test/invoiceRecords';
 import { buildTransaction } from '@test/records';
-import { pressButton, renderApp } from '@test/renderApp';
+import { advanceTime, pressButton, renderApp } from '@test/renderApp';
 
 const ROAMING_ITEM: InvoiceItem = {
   code: 'gulf_roaming',
@@ -82,4 +83,15 @@ it("reports a failed download of the operator's PDF", async () => {
   await pressButton('Invoice PDF');
 
   expect(screen.getByText('No connection. Check it and try again.')).toBeVisible();
+});
+
+it('hides a cached invoice once the server no longer serves it', async () => {
+  const { server } = await openInvoice({ items: [ROAMING_ITEM] });
+  server.setRefusal('get', '/v1/invoices/{id}', { status: 404, code: 'not_found' });
+  expect(screen.getByText('Roaming')).toBeVisible();
+
+  void userQueryClient.invalidateQueries({ queryKey: ['invoices'] });
+  await advanceTime();
+
+  expect(screen.queryByText('Roaming')).toBeNull();
 });

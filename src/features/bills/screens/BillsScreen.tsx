@@ -32,7 +32,7 @@ export function BillsScreen() {
                 <ToolbarButton
                   icon={Search}
                   label={t('bills.search')}
-                  onPress={() => router.push('/search')}
+                  onPress={() => router.push(`/transactions?lineId=${line.id}&search=`)}
                 />
                 <ToolbarButton
                   icon={Download}

@@ -10,6 +10,7 @@ import { TitleBar } from '@/components/TitleBar';
 import { ToolbarButton } from '@/components/ToolbarButton';
 import { useShareDocument } from '@/components/documents/useShareDocument';
 import { ValueRow } from '@/components/ValueRow';
+import { getProblem } from '@/data/api/errors';
 import type { InvoiceDetail } from '@/data/api/schema';
 import { useLines } from '@/data/queries/home';
 import { useInvoiceQuery } from '@/data/queries/invoices';
@@ -31,7 +32,9 @@ import { listInvoiceFacts } from '../invoiceFacts';
 export function InvoiceScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();
   const query = useInvoiceQuery(id);
-  if (query.data) return <LoadedInvoice detail={query.data} query={query} />;
+  // A cached copy is withheld once its line is no longer linked.
+  const isAccessLost = getProblem(query.error)?.code === 'not_found';
+  if (query.data && !isAccessLost) return <LoadedInvoice detail={query.data} query={query} />;
   return (
     <ScreenLayout header={<TitleBar title={t('bills.invoice.title')} />}>
       {query.error ? (

@@ -26,6 +26,8 @@ interface Outcome {
   label: string;
   tone: Tone;
   message: string;
+  /** The line's history holds the receipt, in place of this payment's result. */
+  isPaidSeparately?: boolean;
 }
 
 export function LineResultRow({ result, isLinePaid }: LineResultRowProps) {
@@ -84,7 +86,11 @@ function OutcomeRow({
           <DisclosureIcon />
         </Row>
       }
-      onPress={onPress}
+      onPress={
+        outcome.isPaidSeparately
+          ? () => router.push(`/transactions?lineId=${result.line.id}`)
+          : onPress
+      }
     />
   );
 }
@@ -95,6 +101,7 @@ function describeFailure(reason: string, isLinePaid: boolean): Outcome {
         label: t('bills.statuses.paid'),
         tone: 'primary',
         message: t('bills.payAll.paidSeparately'),
+        isPaidSeparately: true,
       }
     : { label: t('bills.payAll.notPaid'), tone: 'error', message: reason };
 }
