@@ -9,6 +9,7 @@ import (
 	"github.com/jackc/pgx/v5"
 	"github.com/samber/lo"
 
+	"sila/server/internal/calendar"
 	"sila/server/internal/paging"
 	"sila/server/internal/postgres"
 )
