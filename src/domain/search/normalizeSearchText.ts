@@ -11,3 +11,8 @@ export function normalizeSearchText(text: string): string {
     .replace(/[^a-z0-9ء-ي]+/g, ' ')
     .trim();
 }
+
+/** The normalized words of `text`. A change of script also ends a word, as in "الfiber". */
+export function splitWords(text: string): string[] {
+  return normalizeSearchText(text).match(/[a-z0-9]+|[ء-ي]+/g) ?? [];
+}
