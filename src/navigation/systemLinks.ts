@@ -7,7 +7,12 @@ import { ACTION_REGISTRY, isActionKey } from './actions';
 
 const APP_URL_PREFIX = 'sila://';
 
-const PUBLIC_PATHS = [/^\/$/, /^\/find-store$/, /^\/store\/[\w-]+$/, /^\/help(\/[\w-]+)?$/];
+const PUBLIC_PATHS = [
+  /^\/$/,
+  /^\/find-store$/,
+  /^\/store\/[\w-]+$/,
+  /^\/help((\/topic)?\/[\w-]+)?$/,
+];
 
 const ACCOUNT_PATHS = [
   /^\/(history|bills|offers|stores|more)$/,
@@ -66,6 +71,6 @@ function openPendingRoute() {
   pendingRoute = null;
 }
 
-function isPublicRoute(route: string): boolean {
+export function isPublicRoute(route: string): boolean {
   return PUBLIC_PATHS.some(pattern => pattern.test(route.replace(/\?.*/, '')));
 }

@@ -1,0 +1,3 @@
+import { FaqScreen } from '@/features/help';
+
+export default FaqScreen;

@@ -1,0 +1,3 @@
+import { HelpScreen } from '@/features/help';
+
+export default HelpScreen;

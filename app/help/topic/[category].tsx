@@ -1,0 +1,3 @@
+import { HelpTopicScreen } from '@/features/help';
+
+export default HelpTopicScreen;

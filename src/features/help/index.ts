@@ -1,0 +1,3 @@
+export { FaqScreen } from './screens/FaqScreen';
+export { HelpScreen } from './screens/HelpScreen';
+export { HelpTopicScreen } from './screens/HelpTopicScreen';
