@@ -1,1 +1,2 @@
+export { OfferSheet } from './components/OfferSheet';
 export { OffersScreen } from './screens/OffersScreen';

@@ -49,7 +49,10 @@ export function getAvailableChange(entry: ServiceEntry): 'buy' | 'activate' | 'd
   return entry.state === 'active' ? 'deactivate' : 'activate';
 }
 
-export function describePrice({ priceFils, period }: ServiceEntry): string {
+export function describePrice({
+  priceFils,
+  period,
+}: Pick<Service, 'priceFils' | 'period'>): string {
   if (priceFils === 0) return t('services.free');
   return t(`services.prices.${period}`, { amount: formatJod(priceFils) });
 }

@@ -69,6 +69,7 @@ export function SignInScreen() {
               label={t('stores.findStore')}
               onPress={() => router.navigate('/find-store')}
             />
+            <LinkButton label={t('help.title')} onPress={() => router.navigate('/help')} />
           </Row>
         </Column>
       </View>

@@ -6,6 +6,7 @@ import { useHomeQuery } from '@/data/queries/home';
 import { TotalDueCard } from '@/features/bills';
 import { OpenAttemptBanners } from '@/features/checkout';
 import { NoLinesState } from '@/features/lines';
+import { SearchLauncher } from '@/features/search';
 import { ShortcutBar } from '@/features/shortcuts';
 import { HomeHeader } from '../components/HomeHeader';
 import { HomeSkeleton } from '../components/HomeSkeleton';
@@ -22,6 +23,7 @@ export function HomeScreen() {
       header={<HomeHeader line={line} isLoading={homeQuery.isPending} />}
       onRefresh={homeQuery.refetch}
     >
+      <SearchLauncher />
       <StaleBanner query={homeQuery} />
       <OpenAttemptBanners />
       <QueryContent query={homeQuery} skeleton={<HomeSkeleton />}>
