@@ -1,5 +1,6 @@
 import '@expo/metro-runtime';
 
+import NetInfo from '@react-native-community/netinfo';
 import { TextInput } from 'react-native';
 
 import { registerApp } from '@/registerApp';
@@ -9,6 +10,9 @@ import { isDesktopWindow, showPhoneFrame } from './phoneFrame';
 
 // Inputs in a bottom sheet call this method, which react-native-web has only under its old name.
 Object.assign(TextInput.State, { currentlyFocusedInput: TextInput.State.currentlyFocusedField });
+
+// In Chromium, NetInfo watches only navigator.connection, which does not always report going offline.
+window.ononline = window.onoffline = () => NetInfo.refresh();
 
 if (isDesktopWindow()) {
   showPhoneFrame();
