@@ -13,7 +13,7 @@ export function OverviewSkeleton() {
       </Card>
       <SkeletonBlock height={52} radius={RADII.full} />
       <SkeletonBlock width={56} height={22} />
-      <SkeletonList rowCount={5} />
+      <SkeletonList rowCount={3} />
     </>
   );
 }
