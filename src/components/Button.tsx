@@ -16,6 +16,8 @@ const VARIANTS = {
   destructive: { background: 'errorContainer', foreground: 'error' },
   primaryOnGradient: { background: 'onGradient', foreground: 'onLight' },
   secondaryOnGradient: { background: 'gradientOverlay', foreground: 'onGradient' },
+  unavailable: { background: 'surfaceElevated', foreground: 'onSurfaceVariant' },
+  unavailableOnGradient: { background: 'gradientOverlay', foreground: 'onGradientVariant' },
 } satisfies Record<string, { background: ColorName; foreground: ColorName }>;
 
 export interface ButtonProps {
@@ -46,7 +48,8 @@ export function Button({
   const colors = useColors();
   const isOnline = useIsOnline();
   const isUnavailable = requiresConnection && !isOnline;
-  const { background, foreground } = VARIANTS[variant];
+  const { background, foreground } =
+    VARIANTS[isUnavailable ? getUnavailableVariant(variant) : variant];
   return (
     <Touchable
       aria-label={label}
@@ -58,7 +61,7 @@ export function Button({
         flexGrow: grow,
         minHeight: isCompact ? MIN_TOUCH_SIZE : 52,
         backgroundColor: colors[background],
-        opacity: isDisabled || isUnavailable ? 0.5 : 1,
+        opacity: isDisabled ? 0.5 : 1,
       }}
     >
       {isLoading && <ActivityIndicator aria-hidden color={colors[foreground]} />}
@@ -70,11 +73,17 @@ export function Button({
   );
 }
 
+/** An offline button still answers a tap, so it is greyed rather than faded below 4.5:1 contrast. */
+function getUnavailableVariant(variant: keyof typeof VARIANTS) {
+  return variant.endsWith('OnGradient') ? 'unavailableOnGradient' : 'unavailable';
+}
+
 const BUTTON_STYLE: ViewStyle = {
   flexDirection: 'row',
   alignItems: 'center',
   justifyContent: 'center',
   gap: 8,
+  minWidth: 88,
   maxWidth: '100%',
   paddingHorizontal: 20,
   paddingVertical: 8,

@@ -34,7 +34,8 @@ interface TransactionListProps {
 export function TransactionList({ filter, header, emptyState }: TransactionListProps) {
   const query = useTransactionsQuery(filter);
   const monthTotals = useTransactionSummaryQuery(filter).data?.months;
-  const lines = useLines();
+  // A list of one line does not repeat that line's name in every row.
+  const lines = useLines().filter(line => !filter.lineId || line.id === filter.lineId);
   const insets = useSafeAreaInsets();
   const refetch = () => refreshTransactions(filter);
   const refreshProps = usePullToRefresh(refetch);
