@@ -9,6 +9,7 @@ import (
 )
 
 var (
+	serialNumberPattern  = regexp.MustCompile(`^\d{5}$`)
 	midnightPattern      = regexp.MustCompile(`[ t]0?0:00(:00)?$`)
 	dateSeparatorPattern = regexp.MustCompile(`[-/., ]+`)
 
@@ -20,6 +21,9 @@ var (
 // ParseDate parses a date with a four-digit year. It refuses one that reads differently with the
 // day first and with the month first.
 func ParseDate(text string) (time.Time, error) {
+	if serialNumberPattern.MatchString(text) {
+		return time.Time{}, errors.New("is a spreadsheet's day number: format the column as YYYY-MM-DD")
+	}
 	text = dateSeparatorPattern.ReplaceAllString(midnightPattern.ReplaceAllString(text, ""), "-")
 	var dates []time.Time
 	for _, layout := range dateLayouts {

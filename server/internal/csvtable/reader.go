@@ -43,7 +43,7 @@ type Reader struct {
 // NewReader reads source up to its header, which may follow title rows.
 func NewReader(source io.Reader, columns Columns) (*Reader, error) {
 	decoded := transform.NewReader(source, transform.Chain(encoding.UTF8Validator, unicode.UTF8BOM.NewDecoder()))
-	buffered := bufio.NewReaderSize(decoded, headerSearchBytes)
+	buffered := bufio.NewReaderSize(&newlineReader{source: decoded}, headerSearchBytes)
 	prefix, err := buffered.Peek(headerSearchBytes)
 	if errors.Is(err, encoding.ErrInvalidUTF8) || bytes.ContainsRune(prefix, 0) {
 		return nil, errNotUTF8
@@ -108,8 +108,6 @@ func (r *Reader) indexColumns(requiredColumns []string) error {
 	for index, cell := range r.header {
 		column, isKnown := r.columnByKey[toColumnKey(cell)]
 		switch {
-		case strings.Contains(cell, "\r"):
-			return errors.New(`the file has CR line endings: save it as "CSV UTF-8"`)
 		case lo.HasKey(r.indexByColumn, column):
 			return fmt.Errorf("row %d: the header has the column %s twice", rowNumber, column)
 		case isKnown:

@@ -36,6 +36,7 @@ func TestSpreadsheetFormsGiveTheSameRows(t *testing.T) {
 		"clean":                  "code,name_ar\na,إربد\nb,\n",
 		"byte-order mark":        "\ufeff\"code\",name_ar\na,إربد\nb,",
 		"CRLF":                   "code,name_ar\r\na,إربد\r\nb,\r\n",
+		"CR":                     "code,name_ar\ra,إربد\rb,\r",
 		"semicolons":             "code;name_ar\na;إربد\nb;",
 		"tabs":                   "code\tphone\tname_ar\na\t\tإربد\nb\t\t",
 		"separator hint":         "sep=;\ncode;name_ar\na;إربد\nb;",
@@ -63,10 +64,9 @@ func TestUnreadableFileNamesTheCause(t *testing.T) {
 		"Windows-1256":       {"code,name_ar\na,\xc5\xd1\xc8\xcf", "not UTF-8"},
 		"late Windows-1256":  {"code,name_ar\n" + strings.Repeat("a,b\n", 10_000) + "a,\xc5\xd1", "not UTF-8"},
 		"UTF-16":             {"c\x00o\x00d\x00e\x00", "not UTF-8"},
-		"CR line endings":    {"code,name_ar\ra,b\r", "CR line endings"},
 		"missing column":     {"code,name\na,b", "row 1: the header lacks the columns name_ar"},
 		"duplicate column":   {"code,name_ar,Code\na,b,c", "row 1: the header has the column code twice"},
-		"unquoted delimiter": {"code,name_ar\na,b,c", "row 2 has 3 cells and the header has 2"},
+		"unquoted delimiter": {"code,name_ar\r\na,b,c", "row 2 has 3 cells and the header has 2"},
 		"unclosed quote":     {"code,name_ar\na,\"b\nc,d", `row 2: extraneous or missing "`},
 	}
 	for name, testCase := range cases {

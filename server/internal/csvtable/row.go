@@ -11,7 +11,7 @@ import (
 	"golang.org/x/text/unicode/norm"
 )
 
-var scientificPattern = regexp.MustCompile(`^\d([.,]\d+)?[eE]\+\d+$`)
+var scientificPattern = regexp.MustCompile(`^\d([.,]\d+)?[eE][-+]\d\d$`)
 
 // Row is one data row. Reading an invalid cell returns a zero value and adds to Errors.
 type Row struct {
@@ -47,12 +47,12 @@ func (r *Row) GetText(column string) string {
 	if !isPresent || index >= len(r.cells) {
 		return ""
 	}
-	return norm.NFC.String(r.cells[index])
+	return norm.NFC.String(strings.ReplaceAll(r.cells[index], "\u00a0", " "))
 }
 
 // GetCode returns an identifier with ASCII digits. Its case is significant.
 func (r *Row) GetCode(column string) string {
-	code := toASCIISymbols(r.GetText(column))
+	code := toASCII(r.GetText(column))
 	if scientificPattern.MatchString(code) {
 		r.RejectCell(column, errors.New("is in scientific notation, which loses digits: format the column as text and enter it again"))
 	}

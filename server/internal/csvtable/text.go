@@ -3,6 +3,8 @@ package csvtable
 import (
 	"strings"
 	"unicode"
+
+	"golang.org/x/text/unicode/norm"
 )
 
 // trimCell removes the spaces and invisible formatting characters around a value.
@@ -22,9 +24,9 @@ func toColumnKey(header string) string {
 	}, header)
 }
 
-// toASCIISymbols converts Arabic-Indic and Persian digits, Arabic number separators, dashes and
-// spaces to ASCII, and drops direction marks.
-func toASCIISymbols(text string) string {
+// toASCII converts Arabic-Indic and Persian digits, Arabic number separators, full-width forms,
+// dashes and spaces to ASCII, and drops direction marks. Other characters stay as they are.
+func toASCII(text string) string {
 	return strings.Map(func(character rune) rune {
 		switch {
 		case character >= '٠' && character <= '٩':
@@ -44,10 +46,10 @@ func toASCIISymbols(text string) string {
 		default:
 			return character
 		}
-	}, text)
+	}, norm.NFKC.String(text))
 }
 
 // toEnumValue converts "SIM swap" to "sim_swap".
 func toEnumValue(text string) string {
-	return strings.Join(strings.Fields(strings.ToLower(toASCIISymbols(text))), "_")
+	return strings.Join(strings.Fields(strings.ToLower(toASCII(text))), "_")
 }

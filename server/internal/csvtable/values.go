@@ -8,13 +8,14 @@ import (
 )
 
 var (
-	currencyPattern       = regexp.MustCompile(`^(?:jod|jd|د\.أ\.?) ?| ?(?:jod|jd|د\.أ\.?)$`)
-	amountPattern         = regexp.MustCompile(`^(-?)(\d{0,9})(?:([.,])(\d{0,3})0*)?$`)
-	groupedAmountPattern  = regexp.MustCompile(`^-?\d{1,3}([, ]\d{3})+\.\d+$`)
-	integerPattern        = regexp.MustCompile(`^(\d+|\d{1,3}(?:[, ]\d{3})+)(?:[.,]00?)?$`)
-	decimalPattern        = regexp.MustCompile(`^[-+]?\d+([.,]\d+)?$`)
-	msisdnPattern         = regexp.MustCompile(`^(?:tel:)?(?:(?:\+|00)?962)?0?(7\d{8})$`)
-	nationalNumberPattern = regexp.MustCompile(`^(?:(?:\+|00)?962)?0?([2-6]\d{7}|7\d{8})$`)
+	currencyPattern        = regexp.MustCompile(`^(?:jod|jd|د\.أ\.?) ?| ?(?:jod|jd|د\.أ\.?)$`)
+	accountingMinusPattern = regexp.MustCompile(`^\((.+)\)$|^(.+)-$`)
+	amountPattern          = regexp.MustCompile(`^(-?)(\d{0,9})(?:([.,])(\d{0,3})0*)?$`)
+	groupedAmountPattern   = regexp.MustCompile(`^-?\d{1,3}([, ]\d{3})+\.\d+$`)
+	integerPattern         = regexp.MustCompile(`^(\d+|\d{1,3}(?:[, ]\d{3})+)(?:[.,]00?)?$`)
+	decimalPattern         = regexp.MustCompile(`^[-+]?\d+([.,]\d+)?$`)
+	msisdnPattern          = regexp.MustCompile(`^(?:tel:)?(?:(?:\+|00)?962)?0?(7\d{8})$`)
+	nationalNumberPattern  = regexp.MustCompile(`^(?:(?:\+|00)?962)?0?([2-6]\d{7}|7\d{8})$`)
 
 	groupSeparatorRemover = strings.NewReplacer(",", "", " ", "")
 	digitSeparatorRemover = strings.NewReplacer(" ", "", "-", "", "(", "", ")", "", ".", "", "/", "", "'", "")
@@ -23,6 +24,7 @@ var (
 // ParseFils parses an amount in JOD.
 func ParseFils(text string) (int64, error) {
 	text = currencyPattern.ReplaceAllString(text, "")
+	text = accountingMinusPattern.ReplaceAllString(text, "-$1$2")
 	if groupedAmountPattern.MatchString(text) {
 		text = groupSeparatorRemover.Replace(text)
 	}

@@ -39,14 +39,14 @@ func assertRefused[Value any](t *testing.T, parse func(string) (Value, error), e
 func TestParseFils(t *testing.T) {
 	assertParsedAs(t, csvtable.ParseFils, 500, "0.500", ".5", "0,500", "0,5", "٠٫٥", "۰.۵", "0.5000", "JOD 0.5", "0.500 د.أ")
 	assertParsedAs(t, csvtable.ParseFils, 1_149_000, "1149", "1,149.000", "1 149.00", "١٬١٤٩٫٠٠٠")
-	assertParsedAs(t, csvtable.ParseFils, -2005, "-2.005", "−2.005")
+	assertParsedAs(t, csvtable.ParseFils, -2005, "-2.005", "−2.005", "(2.005)", "2.005-")
 	assertRefused(t, csvtable.ParseFils, "is ambiguous", "1,500")
 	assertRefused(t, csvtable.ParseFils, "at most three decimals", "1.0005", "1.2.3", "-", "free")
 	assertRefused(t, csvtable.ParseFils, "must not be empty", "", " ")
 }
 
 func TestParseInteger(t *testing.T) {
-	assertParsedAs(t, csvtable.ParseInteger[int32], 8192, "8192", "8,192", "8192.0", "٨١٩٢")
+	assertParsedAs(t, csvtable.ParseInteger[int32], 8192, "8192", "8,192", "8192.0", "٨١٩٢", "８１９２")
 	assertRefused(t, csvtable.ParseInteger[int32], "whole number", "1.000", "1.5", "-1")
 	assertRefused(t, csvtable.ParseInteger[int32], "too large", "4294967297")
 }
@@ -80,5 +80,6 @@ func TestParseDate(t *testing.T) {
 		"2027-01-25", "2027/1/25", "25/01/2027", "1/25/2027", "25.01.2027", "25-Jan-2027", "January 25, 2027", "2027-01-25 00:00:00", "٢٠٢٧-٠١-٢٥")
 	assertParsedAs(t, csvtable.ParseDate, time.Date(2027, time.May, 5, 0, 0, 0, 0, time.UTC), "05/05/2027")
 	assertRefused(t, csvtable.ParseDate, "write 2027-02-01 or 2027-01-02", "01/02/2027")
-	assertRefused(t, csvtable.ParseDate, "YYYY-MM-DD", "25/01/27", "2027-02-30", "46412")
+	assertRefused(t, csvtable.ParseDate, "YYYY-MM-DD", "25/01/27", "2027-02-30")
+	assertRefused(t, csvtable.ParseDate, "spreadsheet's day number", "46412")
 }

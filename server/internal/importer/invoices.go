@@ -49,7 +49,7 @@ func parseInvoiceRow(row *csvtable.Row) invoiceRow {
 			AmountFils:             csvtable.ParseCell(row, "amount", csvtable.ParseFils),
 		},
 		item: invoice.Item{
-			Code:       row.GetCode("item_code"),
+			Code:       row.GetEnum("item_code"),
 			Category:   postgres.InvoiceCategory(row.GetEnum("item_category")),
 			Label:      i18n.Text{En: row.GetText("item_label_en"), Ar: row.GetText("item_label_ar")},
 			AmountFils: csvtable.ParseCell(row, "item_amount", csvtable.ParseFils),

@@ -15,7 +15,7 @@ const invoiceHeader = "number,external_subscription_id,amount,item_amount,period
 
 func startServerWithPostpaidLine(t *testing.T) *apptest.Server {
 	server := apptest.StartServer(t)
-	require.NoError(t, importSubscriptions(server, subscriptionHeader, "SUB-1,0790000001,,wisal_25,active,false,2027-01-31"))
+	require.NoError(t, importSubscriptions(server, subscriptionHeader, "SUB-1,0790000001,,wisal_25,active,false,2027-01-31,0"))
 	return server
 }
 

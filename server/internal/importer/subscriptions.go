@@ -31,7 +31,7 @@ func parseSubscription(row *csvtable.Row) line.SubscriptionInput {
 		Status:             postgres.SubscriptionStatus(row.GetEnum("status")),
 		PayLaterEligible:   csvtable.ParseCell(row, "pay_later_eligible", csvtable.ParseBoolean),
 		PeriodEndDate:      csvtable.ParseCell(row, "period_end_date", csvtable.ParseDate),
-		OpeningBalanceFils: lo.FromPtr(csvtable.ParseOptionalCell(row, "opening_balance", csvtable.ParseFils)),
+		OpeningBalanceFils: csvtable.ParseCell(row, "opening_balance", csvtable.ParseFils),
 		OpeningDebtFils:    lo.FromPtr(csvtable.ParseOptionalCell(row, "opening_debt", csvtable.ParseFils)),
 	}
 }

@@ -62,10 +62,10 @@ func TestErrorInALaterBatchNamesItsCellAndSavesNothing(t *testing.T) {
 	t.Parallel()
 	server := apptest.StartServer(t)
 	cases := map[string]string{
-		"NEW,0780000001,,lamma_6,active,true,2027-01-25":   `row 1102, column plan_code, value "lamma_6": must be the code of an existing plan`,
-		"NEW,0790000003,,lamma_5,active,true,2027-01-25":   `row 1102, column msisdn, value "0790000003": belongs to subscription SUB-3, which is not terminated`,
-		"SUB-3,0780000001,,lamma_5,active,true,2027-01-25": `row 1102, column external_subscription_id, value "SUB-3": already occurs in row 5, with other rows in between`,
-		"NEW,0780000001,,lamma_5,active,no,2027-01-25,-1":  `row 1102, column opening_balance, value "-1": must not be negative`,
+		"NEW,0780000001,,lamma_6,active,true,2027-01-25,0":   `row 1102, column plan_code, value "lamma_6": must be the code of an existing plan`,
+		"NEW,0790000003,,lamma_5,active,true,2027-01-25,0":   `row 1102, column msisdn, value "0790000003": belongs to subscription SUB-3, which is not terminated`,
+		"SUB-3,0780000001,,lamma_5,active,true,2027-01-25,0": `row 1102, column external_subscription_id, value "SUB-3": already occurs in row 5, with other rows in between`,
+		"NEW,0780000001,,lamma_5,active,no,2027-01-25,-1":    `row 1102, column opening_balance, value "-1": must not be negative`,
 	}
 	for lastRow, expected := range cases {
 		assert.EqualError(t, importSubscriptions(server, formatSubscriptionFile(1100), lastRow), expected)
@@ -76,10 +76,11 @@ func TestErrorInALaterBatchNamesItsCellAndSavesNothing(t *testing.T) {
 func TestOneRunReportsSeveralInvalidCells(t *testing.T) {
 	t.Parallel()
 	err := importSubscriptions(apptest.StartServer(t), subscriptionHeader,
-		"SUB-1,079123,,lamma_5,active,true,2027-01-25",
+		"SUB-1,079123,,lamma_5,active,true,2027-01-25,0",
 		"SUB-2,0790000002,,lamma_5,active,true,01/02/2027")
 
 	assert.ErrorContains(t, err, `row 2, column msisdn, value "079123"`)
+	assert.ErrorContains(t, err, `row 3, column opening_balance, value "": must not be empty`)
 	assert.ErrorContains(t, err, `row 3, column period_end_date, value "01/02/2027": is ambiguous`)
 }
 

@@ -4,6 +4,7 @@ import (
 	"context"
 	"fmt"
 	"io"
+	"strings"
 
 	"sila/server/internal/i18n"
 	"sila/server/internal/invoice"
@@ -38,7 +39,7 @@ func (h *Handlers) SaveInvoicePdf(ctx context.Context, request SaveInvoicePdfReq
 
 func toInvoiceItem(item InvoiceItem) invoice.Item {
 	return invoice.Item{
-		Code:       item.Code,
+		Code:       strings.ToLower(item.Code),
 		Category:   postgres.InvoiceCategory(item.Category),
 		Label:      i18n.Text{En: item.LabelEn, Ar: item.LabelAr},
 		AmountFils: item.AmountFils,
