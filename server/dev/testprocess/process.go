@@ -53,6 +53,16 @@ func StartProcess(t testing.TB, command *exec.Cmd) Process {
 	return Process{Cmd: command, t: t, outputPath: output.Name()}
 }
 
+// KillProcess sends SIGKILL and waits for the exit. It fails if the process had exited by itself.
+func (p Process) KillProcess() {
+	p.t.Helper()
+	require.NoError(p.t, p.Process.Kill())
+	exitError := p.Wait()
+	output, err := os.ReadFile(p.outputPath)
+	require.NoError(p.t, err)
+	require.EqualError(p.t, exitError, "signal: killed", "output of %s:\n%s", p.Path, output)
+}
+
 // WaitForOutput waits until the output matches pattern, and returns the submatches.
 func (p Process) WaitForOutput(pattern string) (submatches []string) {
 	p.t.Helper()
