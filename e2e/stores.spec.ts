@@ -69,11 +69,13 @@ test('signed out, a visitor finds a store and its hours from the sign-in screen'
 
 test('selecting a marker scrolls to its row', async ({ page }) => {
   await page.goto('/find-store');
-  await page.getByRole('checkbox', { name: 'eSIM' }).click();
+  await tapButton(page, '3 stores, 3 open');
 
-  await tapButton(page, 'Map marker: Aqaba Store, Open');
+  await tapButton(page, 'Map marker: Tafilah Store, Open');
 
-  await expect(page.getByRole('button', { name: /^Aqaba Store/, expanded: true })).toBeInViewport();
+  await expect(page.getByRole('button', { name: /^Tafilah Store/, expanded: true })).toBeInViewport(
+    { ratio: 0.9 },
+  );
 });
 
 test('after a restart without a connection, cached stores are searchable and dated', async ({

@@ -22,14 +22,6 @@ export async function renderStores({
   return { server, device };
 }
 
-/** In list order. FlashList recycles its cells, so their order in the tree differs from it. */
 export function listStoreNames(): string[] {
-  return screen
-    .queryAllByText(/ Store$/)
-    .sort((first, second) => getCellIndex(first) - getCellIndex(second))
-    .map(text => text.props.children);
-}
-
-function getCellIndex(element: ReturnType<typeof screen.getByText>): number {
-  return element.props.index ?? getCellIndex(element.parent!);
+  return screen.queryAllByText(/ Store$/).map(text => text.props.children);
 }

@@ -27,14 +27,9 @@ export function getStoreRows(page: Page) {
   return page.getByRole('button', { name: /^([^:]+ Store, |معرض )/ });
 }
 
-/** The list recycles its rows, so their order on screen is not their order in the document. */
+/** Reads the first four rows. */
 export function readStoreRowLabels(page: Page) {
-  return getStoreRows(page).evaluateAll(rows =>
-    rows
-      .sort((first, second) => first.getBoundingClientRect().y - second.getBoundingClientRect().y)
-      .slice(0, 4)
-      .map(row => row.ariaLabel),
-  );
+  return getStoreRows(page).evaluateAll(rows => rows.slice(0, 4).map(row => row.ariaLabel));
 }
 
 export function searchStores(page: Page, query: string) {

@@ -29,7 +29,7 @@ export function formatTimeOfDay(time: string): string {
   const hour = Number(time.slice(0, 2)) % 24;
   const clock = `${hour % 12 || 12}${time.endsWith(':00') ? '' : time.slice(2)}`;
   if (hour === 0) return t('stores.time.midnight', { clock });
-  if (hour === 12) return t('stores.time.noon', { clock });
+  if (hour >= 12 && hour < 15) return t('stores.time.noon', { clock });
   return t(hour < 12 ? 'stores.time.am' : 'stores.time.pm', { clock });
 }
 

@@ -1,8 +1,7 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import SearchX from 'lucide-react-native/icons/search-x';
 import StoreIcon from 'lucide-react-native/icons/store';
-import { useEffect, useRef } from 'react';
-import { View } from 'react-native';
+import { useEffect, useRef, useState } from 'react';
+import { FlatList, View } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
@@ -21,6 +20,9 @@ import { buildListRows, type ListRow } from '../listRows';
 import { LocationBanner } from './LocationBanner';
 import { StoreListRow } from './StoreListRow';
 
+// Lets newly rendered and newly collapsed rows be measured before scrolling.
+const SCROLL_DELAY_MS = 80;
+
 interface StoreListProps {
   locator: StoreLocator;
   selectedStoreId?: string;
@@ -31,7 +33,8 @@ interface StoreListProps {
 
 export function StoreList({ locator, selectedStoreId, bottomInset, onPressStore }: StoreListProps) {
   const query = useStoresQuery();
-  const listRef = useRef<FlashListRef<ListRow>>(null);
+  const listRef = useRef<FlatList<ListRow>>(null);
+  const [scrollRetryCount, setScrollRetryCount] = useState(0);
   const rows = buildListRows(locator.results);
   const selectedIndex = rows.findIndex(
     row => row.kind === 'store' && row.result.store.id === selectedStoreId,
@@ -41,18 +44,25 @@ export function StoreList({ locator, selectedStoreId, bottomInset, onPressStore 
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }, [locator.filters]);
   useEffect(() => {
-    if (selectedIndex >= 0)
-      void listRef.current?.scrollToIndex({ index: selectedIndex, animated: true });
-  }, [selectedIndex]);
+    if (selectedIndex < 0) return;
+    const timer = setTimeout(
+      () => listRef.current?.scrollToIndex({ index: selectedIndex }),
+      SCROLL_DELAY_MS,
+    );
+    return () => clearTimeout(timer);
+  }, [selectedIndex, scrollRetryCount]);
 
+  // FlashList 2 throws when its data shrinks during layout, as it does while typing a search.
+  // See https://github.com/Shopify/flash-list/issues/2291.
   return (
-    <FlashList
+    <FlatList
       ref={listRef}
       data={rows}
       keyExtractor={row => row.key}
-      getItemType={row => row.kind}
-      // The list would otherwise follow its first row when a position changes the order.
-      maintainVisibleContentPosition={{ disabled: true }}
+      onScrollToIndexFailed={({ index, averageItemLength }) => {
+        listRef.current?.scrollToOffset({ offset: index * averageItemLength, animated: false });
+        setScrollRetryCount(scrollRetryCount + 1);
+      }}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       contentContainerStyle={{
