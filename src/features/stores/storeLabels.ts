@@ -41,7 +41,7 @@ export function formatInterval({ open, close }: Interval): string {
 }
 
 /** "4 PM" today, "Sun 9 AM" within a week, and "21 Feb 9 AM" after that. */
-export function formatLocalTime({ date, time }: LocalTime, now: Date): string {
+function formatLocalTime({ date, time }: LocalTime, now: Date): string {
   const dayCount = countDaysUntil(date, now);
   if (dayCount === 0) return formatTimeOfDay(time);
   const day = dayCount < 7 ? formatWithPattern(date, 'ddd') : formatDayAndMonth(date);

@@ -10,26 +10,30 @@ import { TILE_MANIFEST } from '@/device/map';
 import { isWithinLimits } from '@/domain/stores/camera';
 import { t } from '@/i18n';
 import type { MapCamera } from '../hooks/useMapCamera';
-import type { UserLocation } from '../hooks/useUserLocation';
+import type { StoreLocator } from '../hooks/useStoreLocator';
 import { MapAttribution } from './ThemedMap';
 
 interface MapControlsProps {
-  location: UserLocation;
+  locator: StoreLocator;
   camera: MapCamera;
   sheetTop: SharedValue<number>;
   /** The controls follow the sheet until this much of the map is left, and then it covers them. */
   minHeight: number;
 }
 
-export function MapControls({ location, camera, sheetTop, minHeight }: MapControlsProps) {
-  const { position, requestPosition } = location;
+export function MapControls({ locator, camera, sheetTop, minHeight }: MapControlsProps) {
+  const { position, requestPosition } = locator.location;
   const animatedStyle = useAnimatedStyle(() => ({
     transform: [{ translateY: Math.max(sheetTop.get(), minHeight) }],
   }));
 
   function recenterMap() {
-    if (position && isWithinLimits(position, TILE_MANIFEST)) camera.showPoints([position]);
-    else if (position) showSnackbar(t('stores.map.outsideMap'));
+    if (position && isWithinLimits(position, TILE_MANIFEST)) {
+      // Far from a town, the position alone would be a dot on an empty map.
+      camera.showPoints([position, locator.results.matches[0]?.store ?? position]);
+    } else if (position) {
+      showSnackbar(t('stores.map.outsideMap'));
+    }
     void requestPosition();
   }
 

@@ -1,6 +1,6 @@
 import BottomSheet from '@gorhom/bottom-sheet';
 import List from 'lucide-react-native/icons/list';
-import { useEffect, useRef, useState } from 'react';
+import { useRef, useState } from 'react';
 import { Keyboard, useWindowDimensions, View } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -26,6 +26,7 @@ import { StoresMap } from './StoresMap';
 const COLLAPSED_SHEET_HEIGHT = 60;
 const HALF_SHEET_RATIO = 0.44;
 const HALF_SHEET_INDEX = 1;
+const EXPANDED_SHEET_INDEX = 2;
 const ESTIMATED_TOOLBAR_HEIGHT = 125;
 
 interface StoresMapLayoutProps {
@@ -42,6 +43,7 @@ export function StoresMapLayout({ locator, isTab, onShowList }: StoresMapLayoutP
   const [toolbarHeight, setToolbarHeight] = useState(ESTIMATED_TOOLBAR_HEIGHT);
   const [sheetIndex, setSheetIndex] = useState(HALF_SHEET_INDEX);
   const [selectedStoreId, setSelectedStoreId] = useState<string>();
+  const [isSearching, setIsSearching] = useState(false);
   const sheetRef = useRef<BottomSheet>(null);
   const sheetTop = useSharedValue(height);
 
@@ -56,18 +58,24 @@ export function StoresMapLayout({ locator, isTab, onShowList }: StoresMapLayoutP
   // An error or empty state does not fit into the half-height sheet.
   const { matches, openingNext } = locator.results;
   const isEmpty = !useStoresQuery().isPending && matches.length + openingNext.length === 0;
-  useEffect(() => {
-    if (isEmpty) sheetRef.current?.expand();
-    else if (!Keyboard.isVisible()) sheetRef.current?.snapToIndex(HALF_SHEET_INDEX);
-  }, [isEmpty]);
+
+  function startSearch() {
+    setIsSearching(true);
+    sheetRef.current?.expand();
+  }
+
+  function revealMap() {
+    setIsSearching(false);
+    Keyboard.dismiss();
+    if (!isEmpty) sheetRef.current?.snapToIndex(HALF_SHEET_INDEX);
+  }
 
   function selectStore(store: StoreRecord) {
     if (store.id === selectedStoreId) return openStoreDetail(store);
     playSelectionHaptic();
-    Keyboard.dismiss();
     setSelectedStoreId(store.id);
     camera.showPoints([store]);
-    sheetRef.current?.snapToIndex(HALF_SHEET_INDEX);
+    revealMap();
   }
 
   return (
@@ -92,18 +100,14 @@ export function StoresMapLayout({ locator, isTab, onShowList }: StoresMapLayoutP
         <Row gap={8}>
           {!isTab && <BackButton />}
           <Column flex={1}>
-            <StoreSearchInput
-              locator={locator}
-              onFocus={() => sheetRef.current?.expand()}
-              onSubmitEditing={() => sheetRef.current?.snapToIndex(HALF_SHEET_INDEX)}
-            />
+            <StoreSearchInput locator={locator} onFocus={startSearch} onSubmitEditing={revealMap} />
           </Column>
           <ToolbarButton icon={List} label={t('stores.map.showList')} onPress={onShowList} />
         </Row>
         <FilterBar locator={locator} />
       </View>
       <MapControls
-        location={locator.location}
+        locator={locator}
         camera={camera}
         sheetTop={sheetTop}
         minHeight={height - halfHeight}
@@ -113,7 +117,7 @@ export function StoresMapLayout({ locator, isTab, onShowList }: StoresMapLayoutP
         accessible={false}
         accessibilityRole={null}
         accessibilityLabel={null}
-        index={HALF_SHEET_INDEX}
+        index={isEmpty || isSearching ? EXPANDED_SHEET_INDEX : HALF_SHEET_INDEX}
         snapPoints={snapPoints}
         animatedPosition={sheetTop}
         animateOnMount={false}
