@@ -78,7 +78,7 @@ export function StoreList({ locator, selectedStoreId, bottomInset, onPressStore 
         </Column>
       }
       ListEmptyComponent={
-        <QueryContent query={query} skeleton={<SkeletonList rowCount={8} />}>
+        <QueryContent query={locator.storesQuery} skeleton={<SkeletonList rowCount={8} />}>
           {stores =>
             stores.length === 0 ? (
               <EmptyState

@@ -9,7 +9,6 @@ import { StyleSheet } from 'react-native-unistyles';
 import { SheetBackground, SheetHandle } from '@/components/SheetChrome';
 import { BackButton } from '@/components/TitleBar';
 import { ToolbarButton } from '@/components/ToolbarButton';
-import { useStoresQuery } from '@/data/queries/catalog';
 import { Column, Row } from '@/design-system/layout';
 import { CARD_GAP, SCREEN_PADDING } from '@/design-system/metrics';
 import { playSelectionHaptic } from '@/device/haptics';
@@ -57,7 +56,7 @@ export function StoresMapLayout({ locator, isTab, onShowList }: StoresMapLayoutP
 
   // An error or empty state does not fit into the half-height sheet.
   const { matches, openingNext } = locator.results;
-  const isEmpty = !useStoresQuery().isPending && matches.length + openingNext.length === 0;
+  const isEmpty = !locator.storesQuery.isPending && matches.length + openingNext.length === 0;
 
   function startSearch() {
     setIsSearching(true);

@@ -5,7 +5,7 @@ import { useUserLocation } from './useUserLocation';
 
 /** Undefined without a position or an open store. It never prompts for permission. */
 export function useNearestOpenStore() {
-  const index = useStoreIndex();
+  const { index } = useStoreIndex();
   const { position } = useUserLocation();
   const now = useStatusTime();
   const [nearest] = findStores(index, { openAt: 'now' }, position, now).matches;

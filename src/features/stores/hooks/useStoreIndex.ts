@@ -1,9 +1,13 @@
 import { useStoresQuery } from '@/data/queries/catalog';
-import { buildStoreIndex, type StoreIndex } from '@/domain/stores/storeIndex';
+import { buildStoreIndex } from '@/domain/stores/storeIndex';
 import { getLanguage } from '@/i18n';
 
-/** Empty until the stores have loaded. It is rebuilt only when they change. */
-export function useStoreIndex(): StoreIndex {
-  const { data: stores } = useStoresQuery();
-  return buildStoreIndex(stores ?? [], getLanguage());
+/**
+ * The index is empty until the stores have loaded. Read the load state from this `query`: a second
+ * observer can be one render ahead of the index.
+ */
+export function useStoreIndex() {
+  const { data, error, isPending, refetch } = useStoresQuery();
+  const index = buildStoreIndex(data ?? [], getLanguage());
+  return { index, query: { data, error, isPending, refetch } };
 }

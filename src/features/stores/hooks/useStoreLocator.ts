@@ -19,13 +19,14 @@ export type StoreLocator = ReturnType<typeof useStoreLocator>;
 
 /** The filters and their results, which the map and the list share. */
 export function useStoreLocator() {
-  const index = useStoreIndex();
+  const { index, query } = useStoreIndex();
   const location = useUserLocation();
   const now = useStatusTime();
   const favoriteIds = useFavoriteStoreIds();
   const [filters, setFilters] = useState(EMPTY_FILTERS);
   const storeIds = filters.isFavoritesOnly ? favoriteIds : undefined;
   return {
+    storesQuery: query,
     results: findStores(index, { ...filters, storeIds }, location.position, now),
     cities: listCities(index),
     location,
