@@ -16,6 +16,8 @@ export async function captureScreen(page: Page, name: string, { isMainScreen = f
     await page.waitForTimeout(SETTLE_DURATION_MS);
     await page.screenshot({ path: `screenshots/${name}.${getLanguage()}.${variant}.png` });
   }
+  // A screen that is still rendering can miss the change of colour scheme.
+  await page.waitForTimeout(SETTLE_DURATION_MS);
   for (const colorScheme of ['dark', 'light'] as const) {
     await page.emulateMedia({ colorScheme });
     await saveScreenshot(colorScheme);
