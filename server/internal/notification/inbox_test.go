@@ -141,3 +141,13 @@ func TestRechargeByAnotherUserNotifiesTheLinkedUserOnlyOnSuccess(t *testing.T) {
 
 	assert.Equal(t, []string{"0790000101 received a recharge of 5.000 JOD."}, listBodies(user.User))
 }
+
+func TestBillPaymentByAnotherUserNotifiesTheLinkedUser(t *testing.T) {
+	t.Parallel()
+	server := apptest.StartServer(t)
+	user, payer := addUserWithInvoice(server), server.AddUser()
+
+	payBill(payer, 10_000)
+
+	assert.Contains(t, listBodies(user), "10.000 JOD was paid towards the bill of 0790000101.")
+}

@@ -7,6 +7,7 @@ import (
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
+	"sila/server/api"
 	"sila/server/dev/apptest"
 	"sila/server/dev/fixture"
 	"sila/server/dev/simulator/gateway"
@@ -33,24 +34,24 @@ func collectReminders(t *testing.T, server *apptest.Server, user apptest.User) m
 	return bodiesByDay
 }
 
-// addUserWithInvoices adds invoices of 30 JOD that are due on 15 January.
-func addUserWithInvoices(server *apptest.Server, invoiceCount, paidFils int) apptest.User {
+// addUserWithInvoice adds a postpaid line with an invoice of 30 JOD that is due on 15 January.
+func addUserWithInvoice(server *apptest.Server) apptest.User {
 	user := server.AddUser()
-	line := user.AddLine(fixture.Subscription{Msisdn: msisdn, PlanCode: fixture.PostpaidPlan})
-	server.ExecSQL(`
-		INSERT INTO invoices (id, subscription_id, number, period_start, period_end, due_date, amount_fils, created_at)
-		SELECT gen_random_uuid(), $1, number, '2026-12-01', '2026-12-31', '2027-01-15', 30000, now()
-		FROM generate_series(1, $2::integer) number`, line.SubscriptionID, invoiceCount)
-	for range paidFils / 5000 {
-		user.RechargeNumber(msisdn, user.AddCard(gateway.ApprovedCard))
-	}
+	user.AddLine(fixture.Subscription{Msisdn: msisdn, PlanCode: fixture.PostpaidPlan})
+	server.AddInvoice(fixture.Invoice{Msisdn: msisdn, AmountFils: 30_000, DaysUntilDue: new(6)})
 	return user
+}
+
+func payBill(payer apptest.User, amountFils int64) {
+	cardID := payer.AddCard(gateway.ApprovedCard)
+	payer.PayIntent(api.PaymentIntent{Type: "bill_payment", Method: "card", TargetMsisdn: new(msisdn), AmountFils: &amountFils, SavedCardID: &cardID})
 }
 
 func TestBillRemainderIsAnnouncedThreeDaysBeforeAndOneDayAfterItsDueDate(t *testing.T) {
 	t.Parallel()
 	server := apptest.StartServer(t)
-	user := addUserWithInvoices(server, 1, 5000)
+	user := addUserWithInvoice(server)
+	payBill(user, 5000)
 
 	assert.Equal(t, map[int][]string{
 		12: {"25.000 JOD for 0790000101 is due on 15 January."},
@@ -61,7 +62,8 @@ func TestBillRemainderIsAnnouncedThreeDaysBeforeAndOneDayAfterItsDueDate(t *test
 func TestPaidBillGetsNoReminder(t *testing.T) {
 	t.Parallel()
 	server := apptest.StartServer(t)
-	user := addUserWithInvoices(server, 1, 30000)
+	user := addUserWithInvoice(server)
+	payBill(user, 30_000)
 
 	assert.Empty(t, collectReminders(t, server, user))
 }
@@ -119,7 +121,12 @@ func TestRemindersContinueBeyondOneBatch(t *testing.T) {
 	t.Parallel()
 	server := apptest.StartServer(t)
 	invoiceCount := notification.ReminderBatchSize + 1
-	user := addUserWithInvoices(server, invoiceCount, 0)
+	user := server.AddUser()
+	line := user.AddLine(fixture.Subscription{PlanCode: fixture.PostpaidPlan})
+	server.ExecSQL(`
+		INSERT INTO invoices (id, subscription_id, number, period_start, period_end, due_date, amount_fils, created_at)
+		SELECT gen_random_uuid(), $1, number, '2026-12-01', '2026-12-31', '2027-01-15', 30000, now()
+		FROM generate_series(1, $2::integer) number`, line.SubscriptionID, invoiceCount)
 
 	runReminders(t, server, 12, 9)
 

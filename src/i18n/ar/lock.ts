@@ -1,6 +1,6 @@
 export const lock = {
   title: 'تطبيق صلة مقفل',
-  message: 'افتح القفل لتكمل من حيث توقفت.',
+  message: 'افتح القفل للمتابعة.',
   promptMessage: 'أكّد هويتك',
   unlock: {
     faceId: 'فتح القفل ببصمة الوجه',

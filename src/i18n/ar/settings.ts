@@ -33,7 +33,6 @@ export const settings = {
     emptyTitle: 'لا بطاقات محفوظة',
     emptyMessage: 'احفظ بطاقتك لتشحن وتدفع فواتيرك دون إدخالها في كل مرة.',
     default: 'الأساسية',
-    expired: 'منتهية',
     expiredOn: 'انتهت في {{expiry}}',
     makeDefault: 'تعيينها بطاقة أساسية',
     defaultChanged: 'تم تغيير البطاقة الأساسية',

@@ -1,6 +1,6 @@
 export const lock = {
   title: 'Sila is locked',
-  message: 'Unlock to pick up where you left off.',
+  message: 'Unlock it to continue.',
   promptMessage: "Confirm that it's you",
   unlock: {
     faceId: 'Unlock with Face ID',

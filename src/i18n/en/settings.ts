@@ -33,7 +33,6 @@ export const settings = {
     emptyTitle: 'No saved cards',
     emptyMessage: 'Save a card to recharge and pay bills without typing it each time.',
     default: 'Default',
-    expired: 'Expired',
     expiredOn: 'Expired {{expiry}}',
     makeDefault: 'Make default',
     defaultChanged: 'Default card changed',
