@@ -1,14 +1,33 @@
 import { router } from 'expo-router';
+import { create } from 'zustand';
 
 import { showOfflineSnackbar } from '@/components/Snackbar';
+import { useActiveLine } from '@/data/activeLine';
 import { useIsOnline } from '@/data/connectivity';
-import { ACTION_REGISTRY, type ActionKey } from './actions';
+import { homeQuery } from '@/data/queries/home';
+import { userQueryClient } from '@/data/queryClients';
+import { ACTION_REGISTRY, appliesToLineType, type ActionKey } from './actions';
 
+/** The action that opens once the user has chosen a line that it applies to. */
+export const useLineSwitchStore = create<{ actionKey: ActionKey | null }>(() => ({
+  actionKey: null,
+}));
+
+export function closeLineSwitch() {
+  useLineSwitchStore.setState({ actionKey: null });
+}
+
+/** Returns a function that opens an action, or offers another line when it needs one. */
 export function useOpenAction(): (key: ActionKey) => void {
   const isOnline = useIsOnline();
-  return key => {
-    const action = ACTION_REGISTRY[key];
+  const lineType = useActiveLine()?.type;
+  return actionKey => {
+    const action = ACTION_REGISTRY[actionKey];
+    const areLinesLoaded = userQueryClient.getQueryData(homeQuery.queryKey) !== undefined;
+    const needsOtherLine = areLinesLoaded && !appliesToLineType(actionKey, lineType);
+
     if (action.requiresConnection && !isOnline) showOfflineSnackbar();
+    else if (needsOtherLine) useLineSwitchStore.setState({ actionKey });
     else router.navigate(action.route);
   };
 }

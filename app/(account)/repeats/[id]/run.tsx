@@ -1,0 +1,3 @@
+import { RunTemplateScreen } from '@/features/repeats';
+
+export default RunTemplateScreen;

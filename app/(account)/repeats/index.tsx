@@ -1,0 +1,3 @@
+import { TemplatesScreen } from '@/features/repeats';
+
+export default TemplatesScreen;

@@ -1,0 +1,3 @@
+import { NewTemplateScreen } from '@/features/repeats';
+
+export default NewTemplateScreen;

@@ -1,0 +1,3 @@
+import { RunBillPaymentScreen } from '@/features/repeats';
+
+export default RunBillPaymentScreen;

@@ -1,0 +1,3 @@
+import { RunRechargeScreen } from '@/features/repeats';
+
+export default RunRechargeScreen;

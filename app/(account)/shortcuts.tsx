@@ -1,0 +1,3 @@
+import { EditShortcutsScreen } from '@/features/shortcuts';
+
+export default EditShortcutsScreen;

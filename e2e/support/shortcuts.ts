@@ -1,0 +1,84 @@
+import type { Page } from '@playwright/test';
+
+import type {
+  PaymentIntent,
+  Quote,
+  SavedCard,
+  Transaction,
+  VoiceShortcut,
+} from '@/data/api/schema';
+import { t } from '@/i18n';
+import type { ActionKey } from '@/navigation/actions';
+import type { Subscriber } from './control';
+import { API_URL } from './urls';
+
+// The duration of the list's lift and reorder animations.
+const DRAG_ANIMATION_MS = 400;
+
+export async function callAppApi<Result>(
+  { token }: Subscriber,
+  method: string,
+  path: string,
+  body?: object,
+): Promise<Result> {
+  const response = await fetch(`${API_URL}/v1${path}`, {
+    method,
+    headers: {
+      Authorization: `Bearer ${token}`,
+      'Content-Type': 'application/json',
+      'Idempotency-Key': crypto.randomUUID(),
+    },
+    body: JSON.stringify(body),
+  });
+  const text = await response.text();
+  if (!response.ok) throw new Error(`${method} ${path} returned ${response.status}: ${text}`);
+  return text && JSON.parse(text);
+}
+
+export function setShortcuts(subscriber: Subscriber, actionKeys: string[]) {
+  const shortcuts = actionKeys.map((actionKey, position) => ({ actionKey, position }));
+  return callAppApi(subscriber, 'PUT', '/me/shortcuts', { shortcuts });
+}
+
+/** Makes `payment` with the default card and saves it as a template. */
+export async function createTemplate(
+  subscriber: Subscriber,
+  phrase: string,
+  payment: Omit<PaymentIntent, 'method'> = {
+    type: 'recharge',
+    lineId: subscriber.lines[0]!.id,
+    amountFils: 3000,
+  },
+) {
+  const [card] = await callAppApi<SavedCard[]>(subscriber, 'GET', '/cards');
+  const intent = { ...payment, method: 'card', savedCardId: card!.id };
+  const quote = await callAppApi<Quote>(subscriber, 'POST', '/quotes', intent);
+  const transaction = await callAppApi<Transaction>(subscriber, 'POST', '/transactions', {
+    intent,
+    quotedTotalFils: quote.totalFils,
+  });
+  const { id } = await callAppApi<VoiceShortcut>(subscriber, 'POST', '/voice-shortcuts', {
+    transactionId: transaction.id,
+    phrase,
+  });
+  return { runPath: `/repeats/${id}/run`, cardId: card!.id };
+}
+
+export function getShortcutButtons(page: Page) {
+  return page.getByRole('toolbar', { name: t('home.shortcuts') }).getByRole('button');
+}
+
+export function getDragHandle(page: Page, actionKey: ActionKey) {
+  const name = t('shortcuts.reorder', { name: t(`actions.${actionKey}.label`) });
+  return page.getByRole('button', { name, exact: true });
+}
+
+/** Drags one action's row over another's and keeps the pointer down. */
+export async function dragActionOver(page: Page, sourceKey: ActionKey, targetKey: ActionKey) {
+  await getDragHandle(page, sourceKey).hover();
+  const target = (await getDragHandle(page, targetKey).boundingBox())!;
+  await page.mouse.down();
+  await page.waitForTimeout(DRAG_ANIMATION_MS);
+  await page.mouse.move(target.x + target.width / 2, target.y + target.height / 3, { steps: 12 });
+  await page.waitForTimeout(DRAG_ANIMATION_MS);
+}

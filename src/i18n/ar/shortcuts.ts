@@ -1,0 +1,22 @@
+export const shortcuts = {
+  onHome: 'في الرئيسية',
+  moreActions: 'اختصارات أخرى',
+  usedCount: '{{used}} من {{max}}',
+  addShortcuts: 'إضافة اختصارات',
+  emptyHint: 'اضغط + أو اسحب اختصاراً إلى هنا.',
+  add: 'إضافة {{name}}',
+  remove: 'إزالة {{name}}',
+  reorder: 'ترتيب {{name}}',
+  moveUp: 'نقل إلى الأعلى',
+  moveDown: 'نقل إلى الأسفل',
+  movedToPosition: '{{name}}، الموضع {{position}} في الرئيسية',
+  movedToMore: 'نُقل «{{name}}» إلى اختصارات أخرى',
+  full: 'تتسع الرئيسية لـ {{max}} اختصارات. أزِل واحداً أولاً.',
+  saved: 'حُفظت الاختصارات',
+  lineSwitch: {
+    title: 'بدّل الخط للمتابعة',
+    message: '«{{action}}» غير متاح على هذا الخط. اختر خطاً يدعمه.',
+    addTitle: 'أضف خطاً للمتابعة',
+    addMessage: '«{{action}}» متاح لهذه الخطوط: {{types}}.',
+  },
+};

@@ -1,0 +1,22 @@
+export const shortcuts = {
+  onHome: 'On Home',
+  moreActions: 'More actions',
+  usedCount: '{{used}} of {{max}}',
+  addShortcuts: 'Add shortcuts',
+  emptyHint: 'Tap + or drag an action up here.',
+  add: 'Add {{name}}',
+  remove: 'Remove {{name}}',
+  reorder: 'Reorder {{name}}',
+  moveUp: 'Move up',
+  moveDown: 'Move down',
+  movedToPosition: '{{name}}, position {{position}} on Home',
+  movedToMore: '{{name}} moved to More actions',
+  full: 'Home holds {{max}} shortcuts. Remove one first.',
+  saved: 'Shortcuts saved',
+  lineSwitch: {
+    title: 'Switch line to continue',
+    message: "“{{action}}” isn't available on this line. Choose one that has it.",
+    addTitle: 'Add a line to continue',
+    addMessage: '“{{action}}” works with these lines: {{types}}.',
+  },
+};
