@@ -1,4 +1,5 @@
 import { createSession } from './support/account';
+import { WORK_LINE } from './support/bills';
 import { createSubscriber } from './support/control';
 import { dragActionOver, getShortcutButtons, setShortcuts } from './support/shortcuts';
 import { openSignedIn, tapButton } from './support/steps';
@@ -54,4 +55,15 @@ test('an edit on another phone reaches the bar', async ({ page }) => {
   await setShortcuts({ ...subscriber, token }, ['find_store']);
 
   await expect(getShortcutButtons(page)).toHaveText(['Stores']);
+});
+
+test('a shortcut for a postpaid line switches to that line and opens its tab', async ({ page }) => {
+  const subscriber = await createSubscriber([{}, WORK_LINE]);
+  await setShortcuts(subscriber, ['view_bills']);
+  await openSignedIn(page, subscriber);
+
+  await tapButton(page, 'Bills');
+  await page.getByRole('radio', { name: 'Work' }).click();
+
+  await expect(page.getByRole('tab', { name: 'Bills', selected: true })).toBeVisible();
 });
