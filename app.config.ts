@@ -57,6 +57,7 @@ const config: ExpoConfig = {
     'expo-web-browser',
     './plugins/withMapTiles',
     ['react-native-maps', { androidGoogleMapsApiKey }],
+    './modules/voice-shortcuts/plugin/index.js',
     ['expo-contacts', { contactsPermission: englishTexts.ios.NSContactsUsageDescription }],
     ['expo-local-authentication', { faceIDPermission: englishTexts.ios.NSFaceIDUsageDescription }],
     ['expo-localization', { supportedLocales: ['ar', 'en'] }],

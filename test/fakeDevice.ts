@@ -23,6 +23,7 @@ export function createFakeDevice(): DeviceAdapters {
       writeToken: async token => void (storedToken = token),
       deleteToken: async () => void (storedToken = null),
     },
+    voiceAssistant: { setShortcuts: jest.fn() },
     WebView: FakeWebView,
   };
 }

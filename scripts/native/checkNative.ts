@@ -3,6 +3,7 @@ import { runExpo } from '../expoCli';
 import { checkBundles } from './checkBundles';
 import { checkMapTiles } from './checkMapTiles';
 import { checkPermissions } from './checkPermissions';
+import { checkVoiceShortcuts } from './checkVoiceShortcuts';
 import { generateNativeProjects } from './nativeProjects';
 
 const environment = { APP_VARIANT: 'production', EXPO_PUBLIC_API_URL: 'https://api.sila.example' };
@@ -13,6 +14,7 @@ const bytecodeFlags =
 generateNativeProjects(environment);
 checkPermissions();
 checkMapTiles();
+checkVoiceShortcuts();
 
 runExpo(['export', '-p', 'ios', '-p', 'android', '--source-maps', ...bytecodeFlags], environment);
 checkBundles();

@@ -1566,11 +1566,14 @@ components:
           description: Newest first.
     VoiceShortcut:
       type: object
-      required: [id, phrase, transactionTemplate, transaction]
+      required: [id, phrase, transaction]
       properties:
         id: { type: string, format: uuid }
         phrase: { type: string }
-        transactionTemplate: { $ref: '#/components/schemas/PaymentIntent' }
+        transactionTemplate:
+          description: Absent while the line that it needs is not linked.
+          allOf:
+            - $ref: '#/components/schemas/PaymentIntent'
         transaction:
           description: The transaction that it repeats.
           allOf:

@@ -5,6 +5,7 @@ import type { Documents } from './documents';
 import type { PushService } from './pushService';
 import type { SystemAppearance } from './systemAppearance';
 import type { LocationProvider } from './location';
+import type { VoiceAssistant } from './voiceAssistant';
 import type { WebViewComponent } from './webView';
 import type { MapProvider } from './map';
 import type { ShareSheet } from './shareSheet';
@@ -23,6 +24,7 @@ export interface DeviceAdapters {
   map: MapProvider;
   shareSheet: ShareSheet;
   tokenStorage: TokenStorage;
+  voiceAssistant: VoiceAssistant;
   WebView: WebViewComponent;
 }
 

@@ -14,6 +14,7 @@ import (
 	"sila/server/internal/objectstore"
 	"sila/server/internal/operatorwebhook"
 	"sila/server/internal/payment"
+	"sila/server/internal/shortcut"
 	"sila/server/internal/sms"
 )
 
@@ -68,6 +69,7 @@ func (a *App) buildServices() {
 	}
 	a.History = &history.Service{DB: a.DB, Now: a.Now}
 	a.Home = &home.Service{DB: a.DB, Lines: a.Lines, History: a.History}
+	a.Shortcuts = &shortcut.Service{DB: a.DB, Now: a.Now, Events: publisher, History: a.History}
 
 	a.Payments.Handlers = map[payment.IntentType]payment.SettlementHandler{
 		payment.IntentRecharge:    payment.RechargeHandler{},

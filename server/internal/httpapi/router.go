@@ -29,6 +29,7 @@ import (
 	"sila/server/internal/payment"
 	"sila/server/internal/postgres"
 	"sila/server/internal/provisioning"
+	"sila/server/internal/shortcut"
 	"sila/server/internal/usage"
 )
 
@@ -50,6 +51,7 @@ type Services struct {
 	Notifications *notification.Service
 	Orders        *provisioning.Service
 	Payments      *payment.Service
+	Shortcuts     *shortcut.Service
 	Usage         *usage.Service
 }
 

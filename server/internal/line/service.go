@@ -4,9 +4,7 @@ package line
 import (
 	"context"
 	"fmt"
-	"strings"
 	"time"
-	"unicode"
 
 	"github.com/google/uuid"
 	"github.com/rivo/uniseg"
@@ -16,6 +14,7 @@ import (
 	"sila/server/internal/postgres"
 	"sila/server/internal/problem"
 	"sila/server/internal/secret"
+	"sila/server/internal/usertext"
 )
 
 const maxNicknameLength = 20
@@ -39,7 +38,7 @@ type Service struct {
 
 // RenameLine sets the nickname of the user's line.
 func (s *Service) RenameLine(ctx context.Context, userID, lineID uuid.UUID, input string) (Summary, error) {
-	nickname := normalizeNickname(input)
+	nickname := usertext.NormalizeLabel(input)
 	if uniseg.GraphemeClusterCount(nickname) > maxNicknameLength {
 		return Summary{}, errNicknameTooLong
 	}
@@ -71,15 +70,4 @@ func (s *Service) UnlinkLine(ctx context.Context, userID, lineID uuid.UUID) erro
 // A link decides which of these resources the user sees.
 func (s *Service) publishLinkChange(tx *postgres.Tx, userID uuid.UUID) {
 	s.Events.PublishChange(tx, userID, events.Lines, events.Transactions, events.Invoices, events.Gifts)
-}
-
-// normalizeNickname collapses white space and drops control characters and pasted direction marks.
-func normalizeNickname(input string) string {
-	visible := strings.Map(func(character rune) rune {
-		if unicode.In(character, unicode.Cc, unicode.Bidi_Control) && !unicode.IsSpace(character) {
-			return -1
-		}
-		return character
-	}, input)
-	return strings.Join(strings.Fields(visible), " ")
 }

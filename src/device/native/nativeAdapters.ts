@@ -11,6 +11,7 @@ import { location } from './location';
 import { map } from './map';
 import { shareSheet } from './shareSheet';
 import { tokenStorage } from './tokenStorage';
+import { voiceAssistant } from './voiceAssistant';
 import { WebView } from './WebView';
 
 export const nativeAdapters: DeviceAdapters = {
@@ -26,5 +27,6 @@ export const nativeAdapters: DeviceAdapters = {
   map,
   shareSheet,
   tokenStorage,
+  voiceAssistant,
   WebView,
 };

@@ -12,6 +12,7 @@ export interface AmountLimits {
 export type AmountIssue = 'format' | 'range' | 'step';
 
 export const RECHARGE_LIMITS: AmountLimits = { minFils: 500, maxFils: 200_000, stepFils: 500 };
+export const DEFAULT_RECHARGE_FILS = 5000;
 
 /** Converts typed text to fils. The message of each issue is an AmountIssue. */
 export function createAmountSchema({ minFils, maxFils, stepFils }: AmountLimits) {

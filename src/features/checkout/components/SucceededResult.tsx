@@ -1,3 +1,6 @@
+import { router } from 'expo-router';
+import Repeat from 'lucide-react-native/icons/repeat';
+
 import { Button } from '@/components/Button';
 import { describeNumber } from '@/components/lines/lineLabels';
 import { ListSection } from '@/components/ListSection';
@@ -25,7 +28,19 @@ export function SucceededResult({ transaction }: { transaction: Transaction }) {
   return (
     <ScreenLayout
       header={<ShareReceiptButton transaction={transaction} />}
-      footer={<Button label={t('common.done')} onPress={navigateBack} />}
+      footer={
+        <>
+          {transaction.repeatable && (
+            <Button
+              variant="secondary"
+              icon={Repeat}
+              label={t('repeats.saveAsRepeat')}
+              onPress={() => router.push(`/repeats/new?transactionId=${transaction.id}`)}
+            />
+          )}
+          <Button label={t('common.done')} onPress={navigateBack} />
+        </>
+      }
     >
       <Column align="center" gap={4} style={{ paddingBottom: 8 }}>
         <SuccessMark />

@@ -34,7 +34,7 @@ export function HomeScreen() {
               <LineStatusBanner status={line.status} />
               <TotalDueCard />
               <UnitsCard line={line} />
-              <ShortcutBar lineType={line.type} />
+              <ShortcutBar />
               <RecentTransactions transactions={home.recentTransactions} lines={home.lines} />
             </>
           ) : (

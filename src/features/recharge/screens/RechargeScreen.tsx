@@ -11,7 +11,12 @@ import type { Line } from '@/data/api/schema';
 import { useLines } from '@/data/queries/home';
 import { isBilled } from '@/domain/lines/lineType';
 import { parseMsisdn } from '@/domain/lines/msisdn';
-import { createAmountSchema, RECHARGE_LIMITS } from '@/domain/money/amountSchema';
+import { formatFilsForInput } from '@/domain/money/amount';
+import {
+  createAmountSchema,
+  DEFAULT_RECHARGE_FILS,
+  RECHARGE_LIMITS,
+} from '@/domain/money/amountSchema';
 import { openCheckout, PaymentSourceField, usePaymentSource } from '@/features/checkout';
 import { t } from '@/i18n';
 import { formatJod } from '@/i18n/quantities';
@@ -28,7 +33,10 @@ export function RechargeScreen() {
   const maskAmounts = useAmountMask();
   const source = usePaymentSource({ startsWithVoucher: params.method === 'voucher' });
   const { control } = useForm({
-    defaultValues: { amount: String(params.amount ?? 5), target: String(params.to ?? '') },
+    defaultValues: {
+      amount: String(params.amount ?? formatFilsForInput(DEFAULT_RECHARGE_FILS)),
+      target: String(params.to ?? ''),
+    },
   });
   const amount = useController({ control, name: 'amount' }).field;
   const target = useController({ control, name: 'target' }).field;

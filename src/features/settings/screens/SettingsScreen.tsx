@@ -18,6 +18,7 @@ import { TitleBar } from '@/components/TitleBar';
 import { usePreferencesStore } from '@/data/preferences';
 import { useSessionsQuery } from '@/data/queries/account';
 import { useCardsQuery } from '@/data/queries/cards';
+import { useVoiceShortcutsQuery } from '@/data/queries/voiceShortcuts';
 import { SignOutItem } from '@/features/auth';
 import { BiometricLoginSwitch, useBiometricHardware } from '@/features/lock';
 import { getLanguage, t } from '@/i18n';
@@ -80,6 +81,7 @@ function PreferencesSection() {
 
 function PaymentsSection() {
   const cardCount = useCardsQuery().data?.length;
+  const templateCount = useVoiceShortcutsQuery().data?.length;
   return (
     <ListSection title={t('settings.payments')}>
       <SettingsItem
@@ -91,6 +93,7 @@ function PaymentsSection() {
       <SettingsItem
         icon={Mic}
         title={t('settings.repeats')}
+        value={templateCount}
         onPress={() => router.navigate('/repeats')}
       />
     </ListSection>

@@ -6,9 +6,12 @@ import { syncAccountLanguage } from '@/data/language';
 import { subscribeToLiveEvents } from '@/data/liveEvents';
 import { useHomeQuery } from '@/data/queries/home';
 import { useSessionStore } from '@/data/session';
+import { useShortcutSync } from '@/data/shortcuts';
 import { CheckoutHost } from '@/features/checkout';
 import { BiometricLoginOffer } from '@/features/lock';
 import { usePushNotifications } from '@/features/notifications';
+import { useAssistantPublication } from '@/features/repeats';
+import { LineSwitchHost } from '@/features/shortcuts';
 import { usePendingLink } from '@/navigation/systemLinks';
 
 export function AccountLayout() {
@@ -18,6 +21,8 @@ export function AccountLayout() {
   useHomeQuery();
   usePushNotifications();
   usePendingLink();
+  useShortcutSync();
+  useAssistantPublication();
 
   useEffect(() => {
     if (!session || !isOnline) return;
@@ -31,6 +36,7 @@ export function AccountLayout() {
       <Stack screenOptions={{ headerShown: false }} />
       <BiometricLoginOffer />
       <CheckoutHost />
+      <LineSwitchHost />
     </>
   );
 }

@@ -12,6 +12,7 @@ import { userQueryClient } from '@/data/queryClients';
 import { useSessionStore } from '@/data/session';
 import { AppLock } from '@/features/lock';
 import { MinimumVersionGuard } from '@/features/update';
+import { useAssistantWithdrawal } from '@/features/repeats';
 import { useStartup } from '../hooks/useStartup';
 
 export function RootLayout() {
@@ -19,6 +20,7 @@ export function RootLayout() {
   const { colors, isDark } = useUnistyles().theme;
   const isSignedIn = useSessionStore(state => state.session !== null);
   useDocumentCleanup(isSignedIn);
+  useAssistantWithdrawal(isReady && !isSignedIn);
   if (!isReady) return null;
 
   const baseTheme = isDark ? DarkTheme : DefaultTheme;
