@@ -3,7 +3,6 @@ package httpapi
 import (
 	"errors"
 	"io"
-	"net/http"
 	"net/http/httptest"
 	"testing"
 

@@ -4,7 +4,8 @@ import { Pressable } from 'react-native';
 import type { Line, Transaction } from '@/data/api/schema';
 import { Column, Row } from '@/design-system/layout';
 import { joinParts } from '@/domain/text/bidi';
-import { formatRecentDay } from '@/i18n/dates';
+import { countDaysUntil } from '@/domain/time/calendar';
+import { formatRecentDay, formatWithPattern } from '@/i18n/dates';
 import { AmountText } from '../AmountText';
 import { getLineName } from '../lines/lineLabels';
 import { ListItem } from '../ListItem';
@@ -23,12 +24,20 @@ interface TransactionItemProps {
   transaction: Transaction;
   /** The user's lines. With more than one, the row names its line. */
   lines: Line[];
+  /** For a row under a heading that names the year. */
+  omitsYear?: boolean;
   onPress?: () => void;
   /** A control under the amount. It is a sibling of the row's button, so both can be focused. */
   action?: ReactNode;
 }
 
-export function TransactionItem({ transaction, lines, onPress, action }: TransactionItemProps) {
+export function TransactionItem({
+  transaction,
+  lines,
+  omitsYear = false,
+  onPress,
+  action,
+}: TransactionItemProps) {
   const { status } = transaction;
   const { icon, tone } = TRANSACTION_ICONS[transaction.type];
   return (
@@ -37,7 +46,7 @@ export function TransactionItem({ transaction, lines, onPress, action }: Transac
         <ListItem
           leading={<TintedIcon icon={icon} tone={status === 'failed' ? 'error' : tone} />}
           title={getTransactionTitle(transaction)}
-          subtitle={buildSubtitle(transaction, lines)}
+          subtitle={buildSubtitle(transaction, lines, omitsYear)}
           onPress={onPress}
         />
       </Column>
@@ -83,10 +92,14 @@ function TransactionAmount({ transaction }: { transaction: Transaction }) {
   );
 }
 
-function buildSubtitle(transaction: Transaction, lines: Line[]): string {
+function buildSubtitle(transaction: Transaction, lines: Line[], omitsYear: boolean): string {
+  const { createdAt } = transaction;
+  const isBeforeYesterday = countDaysUntil(createdAt) < -1;
   const line = lines.find(candidate => candidate.id === transaction.lineId);
   return joinParts(
-    formatRecentDay(transaction.createdAt),
+    omitsYear && isBeforeYesterday
+      ? formatWithPattern(createdAt, 'D MMM')
+      : formatRecentDay(createdAt),
     line && lines.length > 1 && getLineName(line),
     describeCounterpart(transaction) ?? describePaymentMethod(transaction),
   );

@@ -58,7 +58,8 @@ function getTotalLabel(transaction: Transaction): string {
   const method = describePaymentMethod(transaction);
   if (transaction.type === 'renewal_deferred') return t('transactions.owed');
   if (!method || transaction.status !== 'succeeded') return t('transactions.total');
-  return t(transaction.type === 'refund' ? 'transactions.returnedTo' : 'transactions.paidWith', {
-    method,
-  });
+  if (transaction.type === 'refund') return t('transactions.returnedTo', { method });
+  if (transaction.method === 'balance') return t('transactions.paidFromBalance');
+  if (transaction.method === 'external') return t('transactions.paidThrough', { method });
+  return t('transactions.paidWith', { method });
 }

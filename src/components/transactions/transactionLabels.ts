@@ -75,9 +75,13 @@ export function formatCard(card: CardSummary): string {
   return isolateLtr(`${card.brand}\u00a0${card.last4}`);
 }
 
-export function getTransactionTitle({ type, method, label, dataMB }: Transaction): string {
+export function getTransactionTitle(transaction: Transaction): string {
+  const { type, method, label, dataMB, serviceAction } = transaction;
   if (type === 'recharge' && method === 'voucher') return t('transactions.voucherRecharge');
   if (dataMB) return t('transactions.dataGift', { size: formatDataSize(dataMB) });
+  if (label && serviceAction === 'deactivate') {
+    return t('transactions.serviceCancellation', { service: localizeText(label) });
+  }
   if (label && type === 'service_change') return localizeText(label);
   if (label && type === 'bill_payment' && method !== 'external') return localizeText(label);
   if (label && (type === 'renewal' || type === 'renewal_deferred')) {
@@ -87,12 +91,9 @@ export function getTransactionTitle({ type, method, label, dataMB }: Transaction
 }
 
 /** How the transaction was paid, where that tells the user something. */
-export function describePaymentMethod({
-  type,
-  method,
-  card,
-  label,
-}: Transaction): string | undefined {
+export function describePaymentMethod(transaction: Transaction): string | undefined {
+  const { type, method, card, label, amountFils } = transaction;
+  if (amountFils === 0) return undefined;
   if (card) return formatCard(card);
   if (type === 'opening_balance' || type === 'gift_received') return undefined;
   if (type === 'renewal_deferred') return t('transactions.payLater');
@@ -101,9 +102,10 @@ export function describePaymentMethod({
 }
 
 /** 1 when money reaches a balance, -1 when it leaves one, and 0 when it passes by, as for a bill. */
-export function getBalanceDirection({ type, method, lineId }: Transaction): 1 | 0 | -1 {
+export function getBalanceDirection({ type, method, lineId, giftType }: Transaction): 1 | 0 | -1 {
   if (!lineId || type === 'renewal_deferred') return 0;
-  if (type === 'recharge' || type === 'gift_received' || type === 'opening_balance') return 1;
+  if (type === 'gift_received') return giftType === 'credit' ? 1 : 0;
+  if (type === 'recharge' || type === 'opening_balance') return 1;
   if (method !== 'balance') return 0;
   return type === 'refund' ? 1 : -1;
 }

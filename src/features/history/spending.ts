@@ -14,6 +14,8 @@ export function listCategoryTotals(monthTotal: MonthTotal | undefined, measure: 
     const fils = (monthTotal?.types ?? [])
       .filter(total => types.some(type => type === total.type))
       .reduce((sum, total) => sum + total[measure], 0);
-    return { category, fils, tone: TRANSACTION_ICONS[types[0]].tone };
+    // Renewals share their icon's tone with bills. They never share a column with recharges.
+    const { tone } = TRANSACTION_ICONS[category === 'renewals' ? 'recharge' : types[0]];
+    return { category, fils, tone };
   }).filter(total => total.fils > 0);
 }

@@ -95,7 +95,7 @@ function renderTransactionRow(transaction: Transaction, lines: Line[]): Markup {
   return markup`
     <tr>
       <td class="nowrap">
-        ${formatWithPattern(transaction.createdAt, 'D MMM')}
+        ${formatWithPattern(transaction.createdAt, 'D MMM YYYY')}
         <p class="secondary">${formatWithPattern(transaction.createdAt, 'h:mm A')}</p>
       </td>
       <td>${getTransactionTitle(transaction)}<p class="secondary">${details}</p></td>

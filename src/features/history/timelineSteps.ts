@@ -17,7 +17,7 @@ export function listTimelineSteps(transaction: Transaction): TimelineStep[] {
   if (paidByUser || status !== 'succeeded') {
     steps.push({ status: 'succeeded', title: t('history.timeline.requested'), time: createdAt });
   }
-  if (method === 'card' && type !== 'refund' && type !== 'gift_received' && fundedAt) {
+  if (method === 'card' && type !== 'refund' && fundedAt) {
     steps.push({ status: 'succeeded', title: t('history.timeline.funded'), time: fundedAt });
   }
   steps.push(buildStatusStep(transaction));
@@ -28,7 +28,7 @@ export function listTimelineSteps(transaction: Transaction): TimelineStep[] {
 }
 
 function buildStatusStep(transaction: Transaction): TimelineStep {
-  const { type, method, status, fundedAt, settledAt } = transaction;
+  const { type, method, status, amountFils, fundedAt, settledAt } = transaction;
   if (status === 'succeeded')
     return { status, title: t('history.timeline.completed'), time: settledAt };
   if (status === 'failed') {
@@ -41,6 +41,6 @@ function buildStatusStep(transaction: Transaction): TimelineStep {
     title: t(
       isAwaitingBank ? 'history.timeline.awaitingBank' : 'history.timeline.awaitingOperator',
     ),
-    message: type === 'refund' ? undefined : t('history.timeline.awaitingHint'),
+    message: type === 'refund' || amountFils === 0 ? undefined : t('history.timeline.awaitingHint'),
   };
 }

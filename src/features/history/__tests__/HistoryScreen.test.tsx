@@ -54,6 +54,15 @@ it('names the line of a row when the user has several', async () => {
   expect(screen.getByRole('button', { name: /Today.*Work/ })).toBeOnTheScreen();
 });
 
+it.each([
+  ['credit', '\u2066+5.000\u2069'],
+  ['data', '5.000'],
+])('signs a received %s gift only if it raised the balance', async (giftType, expected) => {
+  await renderHistory(createHistoryServer([buildTransaction({ type: 'gift_received', giftType })]));
+
+  expect(screen.getByText(expected)).toBeOnTheScreen();
+});
+
 it('mounts a bounded number of 10,000 rows', async () => {
   const items = Array.from({ length: 10_000 }, (_, index) => buildTransaction({ id: `${index}` }));
 

@@ -7,7 +7,6 @@ import { TintedIcon } from '@/components/TintedIcon';
 import { STATUS_ICONS } from '@/components/transactions/transactionLabels';
 import type { Transaction } from '@/data/api/schema';
 import { Column, Row } from '@/design-system/layout';
-import { t } from '@/i18n';
 import { formatRecentTime } from '@/i18n/dates';
 import { listTimelineSteps, type TimelineStep } from '../timelineSteps';
 

@@ -38,7 +38,7 @@ export function TransactionDetail({ transaction }: { transaction: Transaction })
     <>
       <Column align="center" gap={4} style={{ paddingVertical: 8 }}>
         <TransactionStatusTag transaction={transaction} />
-        <MainAmount fils={totalFils} />
+        {totalFils > 0 && <MainAmount fils={totalFils} />}
         <SupportingText isCentered>
           {joinParts(timestamp, describePaymentMethod(transaction))}
         </SupportingText>
@@ -49,9 +49,10 @@ export function TransactionDetail({ transaction }: { transaction: Transaction })
         {listPartyRows(transaction, lines).map(row => (
           <ValueRow key={row.label} {...row} />
         ))}
-        {listBreakdownRows(transaction).map(row => (
-          <ValueRow key={row.label} {...row} value={maskAmounts(row.value)} />
-        ))}
+        {totalFils > 0 &&
+          listBreakdownRows(transaction).map(row => (
+            <ValueRow key={row.label} {...row} value={maskAmounts(row.value)} />
+          ))}
       </ListSection>
       <RelatedLinks transaction={transaction} />
       <ListSection>

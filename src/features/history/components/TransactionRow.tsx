@@ -18,6 +18,7 @@ export function TransactionRow({ transaction, lines, isFirst, isLast }: Transact
       <TransactionItem
         transaction={transaction}
         lines={lines}
+        omitsYear
         action={<RepeatButton transaction={transaction} />}
         onPress={() => router.navigate(`/transactions/${transaction.id}`)}
       />
