@@ -96,6 +96,7 @@ function Bar({
         style={[
           {
             flexDirection: 'column-reverse',
+            gap: 1.5,
             overflow: 'hidden',
             borderRadius: 6,
             backgroundColor: fraction > 0 ? undefined : colors.outline,
@@ -109,7 +110,7 @@ function Bar({
             style={{
               flexGrow: value,
               backgroundColor: colors[tone],
-              opacity: isSelected ? 1 : 0.24,
+              opacity: isSelected ? 1 : 0.36,
             }}
           />
         ))}

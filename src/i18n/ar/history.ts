@@ -99,7 +99,7 @@ export const history = {
     awaitingHint: 'لا حاجة للدفع مرة أخرى.',
     completed: 'اكتملت العملية',
     failed: 'لم تكتمل العملية',
-    refunded: 'أُعيد المبلغ كاملاً',
+    refunded: 'تم اعتماد استرداد كامل المبلغ',
   },
   report: {
     title: 'الإبلاغ عن مشكلة',

@@ -99,7 +99,7 @@ export const history = {
     awaitingHint: 'There is no need to pay again.',
     completed: 'Completed',
     failed: 'Not completed',
-    refunded: 'Refunded in full',
+    refunded: 'Full refund issued',
   },
   report: {
     title: 'Report a problem',
