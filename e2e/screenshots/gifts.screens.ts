@@ -22,10 +22,13 @@ test('sending a gift', async ({ page }) => {
 
   await confirmPayment(page, 1100);
   await getVisibleText(page, t('gifts.statuses.pending')).waitFor();
+  await page.getByRole('alert').waitFor({ state: 'hidden' });
   await captureScreen(page, 'gifts', { isMainScreen: true });
 
   await setOrderMode(recipientMsisdn, 'refusal');
   await getVisibleText(page, t('gifts.statuses.failed')).waitFor();
+  await page.getByRole('alert').waitFor();
+  await page.getByRole('alert').waitFor({ state: 'hidden' });
   await captureScreen(page, 'gifts-failed');
 });
 

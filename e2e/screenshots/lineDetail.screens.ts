@@ -27,7 +27,8 @@ test('line detail and forecast', async ({ page }) => {
   await captureScreen(page, 'line-usage', { isMainScreen: true });
 
   await callControl('/usage', { msisdn, quantity: 4000, daysAgo: 1 });
-  await getVisibleText(page, t('lineDetail.addData')).scrollIntoViewIfNeeded();
+  await getVisibleText(page, t('lineDetail.addData')).waitFor();
+  await getVisibleText(page, t('lines.statuses.active')).scrollIntoViewIfNeeded();
   await captureScreen(page, 'line-low-data');
   await tapButton(page, t('common.back'));
   await captureScreen(page, 'home-low-data', { isMainScreen: true });

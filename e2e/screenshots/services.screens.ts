@@ -46,7 +46,7 @@ test('services of a billed line', async ({ page }) => {
   await captureScreen(page, 'service-buy');
 
   await tapButton(page, t('common.cancel'));
-  await page.getByRole('radio', { name: t('services.activeFilter', { total: 0 }) }).click();
+  await page.getByRole('radio', { name: t('services.activeFilter') }).click();
   await captureScreen(page, 'services-empty');
 });
 

@@ -1,2 +1,3 @@
 export { DataForecastRow } from './components/DataForecastRow';
+export { LineActions } from './components/LineActions';
 export { LineDetailScreen } from './screens/LineDetailScreen';

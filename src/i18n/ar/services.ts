@@ -2,7 +2,7 @@ export const services = {
   title: 'الخدمات',
   search: 'بحث',
   all: 'الكل',
-  activeFilter: 'المفعّلة {{total}}',
+  activeFilter: 'المفعّلة',
   categories: {
     data: 'الإنترنت',
     calls: 'المكالمات',
@@ -53,6 +53,8 @@ export const services = {
   emptyMessage: 'ستظهر هنا الحزم والخدمات الجديدة.',
   unavailable: 'الخدمة المطلوبة غير متاحة لهذا الخط.',
   suspended: 'لا يمكن إضافة خدمات إلى خط موقوف.',
+  openAttempt: 'تابع طلب الخدمة على الخط {{number}}.',
+  refunded: 'أُعيد المبلغ إلى رصيدك.',
   results: {
     activate: 'تم تفعيل {{name}}',
     deactivate: 'تم إلغاء {{name}}',

@@ -2,7 +2,7 @@ export const services = {
   title: 'Services',
   search: 'Search',
   all: 'All',
-  activeFilter: 'Active {{total}}',
+  activeFilter: 'Active',
   categories: {
     data: 'Data',
     calls: 'Calls',
@@ -53,6 +53,8 @@ export const services = {
   emptyMessage: 'New bundles and services will show here.',
   unavailable: "That service isn't available on this line.",
   suspended: "A suspended line can't add services.",
+  openAttempt: 'Check your service request for {{number}}.',
+  refunded: 'The money is back in your balance.',
   results: {
     activate: 'Activated: {{name}}',
     deactivate: 'Deactivated: {{name}}',

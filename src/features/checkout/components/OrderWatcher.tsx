@@ -11,17 +11,20 @@ export function OrderWatcher({ idempotencyKey }: { idempotencyKey: string }) {
 
   useEffect(() => {
     if (!transaction || transaction.status === 'pending') return;
-    showSnackbar(describeOutcome(transaction));
+    const hasFailed = transaction.status === 'failed';
+    showSnackbar(hasFailed ? describeFailure(transaction) : describeSuccess(transaction));
     unwatchOrder(idempotencyKey);
   }, [idempotencyKey, transaction]);
 
   return null;
 }
 
-function describeOutcome({ status, failureReason, serviceAction, label }: Transaction): string {
-  if (status === 'failed') {
-    return failureReason ? localizeText(failureReason) : t('checkout.failedTitle');
-  }
+function describeFailure({ failureReason, amountFils, feeFils }: Transaction): string {
+  const reason = failureReason ? localizeText(failureReason) : t('common.unexpectedError');
+  return amountFils + feeFils > 0 ? `${reason} ${t('services.refunded')}` : reason;
+}
+
+function describeSuccess({ serviceAction, label }: Transaction): string {
   return serviceAction && label
     ? t(`services.results.${serviceAction}`, { name: localizeText(label) })
     : t('checkout.successTitles.gift_sent');

@@ -28,7 +28,7 @@ export function GiftForm({ activeLine, tariffs, params }: GiftFormProps) {
   const sender = useLines().find(line => line.id === senderId) ?? activeLine;
   const form = useGiftForm(params, sender, tariffs);
   const cardSource = usePaymentSource();
-  const { recipient, giftType, tariff, priceFils } = form;
+  const { recipientProps, giftType, tariff, priceFils } = form;
 
   const paysByCard = isBilled(sender.type);
   const sourceFields = paysByCard ? cardSource.intentFields : ({ method: 'balance' } as const);
@@ -65,16 +65,11 @@ export function GiftForm({ activeLine, tariffs, params }: GiftFormProps) {
           }}
         />
       )}
-      <PhoneNumberField
-        label={t('checkout.target')}
-        value={recipient.value}
-        error={recipient.error}
-        onChangeText={recipient.onChange}
-      />
+      <PhoneNumberField {...recipientProps} label={t('checkout.target')} />
       <RecipientSuggestions
         senderMsisdn={sender.msisdn}
-        value={recipient.value}
-        onChange={recipient.onChange}
+        value={recipientProps.value}
+        onChange={recipientProps.onChangeText}
       />
       <GiftTypePicker value={giftType.value} onChange={giftType.onChange} />
       <GiftValueField form={form} />

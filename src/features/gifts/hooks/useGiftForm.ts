@@ -37,7 +37,12 @@ export function useGiftForm(params: GiftParams, sender: Line, tariffs: GiftTarif
     amountOptions && createAmountSchema(amountOptions.limits).safeParse(amount.value).data;
 
   return {
-    recipient: { ...recipient.field, error: recipient.fieldState.error?.message },
+    recipientProps: {
+      ref: recipient.field.ref,
+      value: recipient.field.value,
+      onChangeText: recipient.field.onChange,
+      error: recipient.fieldState.error?.message,
+    },
     giftType,
     amount,
     dataMB,

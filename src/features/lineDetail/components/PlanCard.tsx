@@ -28,7 +28,7 @@ export function PlanCard({ line }: { line: Line }) {
       <ListSection>
         <ListItem
           leading={<LineAvatar type={line.type} />}
-          title={joinParts(localizeText(line.planName), formatJod(line.planPriceFils))}
+          title={localizeText(line.planName)}
           subtitle={describeValidity(line)}
           trailing={
             <StatusTag
@@ -37,6 +37,7 @@ export function PlanCard({ line }: { line: Line }) {
             />
           }
         />
+        <ValueRow label={t('renewal.price')} value={formatJod(line.planPriceFils)} />
         {isBilled(line.type) ? (
           <ValueRow
             label={t('home.amountDue')}

@@ -59,7 +59,7 @@ function LineDetailContent({ line }: { line: Line }) {
         <Banner tone="info" message={t('lineDetail.renewsAutomatically')} />
       )}
       <PlanCard line={line} />
-      <LineActions line={line} onRenew={() => router.setParams({ sheet: 'renew' })} />
+      <LineActions line={line} />
       <DataForecastBanner line={line} />
       <QueryContent query={detailQuery} skeleton={<LineDetailSkeleton />}>
         {detail => (

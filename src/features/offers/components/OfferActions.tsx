@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import { openBrowserAsync } from 'expo-web-browser';
-import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
+
 import { Button } from '@/components/Button';
 import { showSnackbar } from '@/components/Snackbar';
 import { buildApiUrl } from '@/data/api/client';
@@ -30,7 +30,7 @@ export function OfferActions({ offerId, isCompact, onNavigate }: OfferActionsPro
       <Button
         grow={3}
         isCompact={isCompact}
-        icon={ShoppingBag}
+
         label={t('offers.viewInShop')}
         onPress={openShop}
       />

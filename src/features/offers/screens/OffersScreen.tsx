@@ -48,28 +48,30 @@ export function OffersScreen() {
         title={t('shell.tabs.offers')}
         actions={<ToolbarButton icon={ShoppingBag} label={t('shop.title')} onPress={openShop} />}
       />
-      <ChipBar>
-        <Chip
-          role="radio"
-          label={t('offers.all')}
-          isSelected={!selectedKind}
-          onPress={() => chooseKind(undefined)}
-        />
-        {kinds.map(kind => (
+      {(query.isPending || offers.length > 0) && (
+        <ChipBar>
           <Chip
-            key={kind}
             role="radio"
-            label={t(`offers.kinds.${kind}`)}
-            isSelected={kind === selectedKind}
-            onPress={() => chooseKind(kind)}
+            label={t('offers.all')}
+            isSelected={!selectedKind}
+            onPress={() => chooseKind(undefined)}
           />
-        ))}
-      </ChipBar>
+          {kinds.map(kind => (
+            <Chip
+              key={kind}
+              role="radio"
+              label={t(`offers.kinds.${kind}`)}
+              isSelected={kind === selectedKind}
+              onPress={() => chooseKind(kind)}
+            />
+          ))}
+        </ChipBar>
+      )}
     </>
   );
 
   return (
-    <ScreenLayout header={header} onRefresh={query.refetch}>
+    <ScreenLayout header={header} contentKey={selectedKind} onRefresh={query.refetch}>
       {(!isOnline || query.isError) && <StaleBanner query={query} />}
       {line && lines.length > 1 && <LinePicker line={line} onChange={setActiveLine} />}
       {!!params.offer && query.isSuccess && !openOffer && (

@@ -87,6 +87,13 @@ it('reverts a rejected activation and says why', async () => {
   expect(screen.getByText('The network declined it.')).toBeVisible();
 });
 
+it('says that a rejected activation was refunded', async () => {
+  await startActivation();
+  setOrder({ status: 'failed', failureReason: REJECTION });
+  await advanceTime(2000);
+  expect(screen.getByText(/The money is back in your balance/)).toBeVisible();
+});
+
 it('quotes a deactivation for an active service', async () => {
   setLineService({ state: 'active' });
   await openServices();

@@ -1,4 +1,5 @@
 import { router, useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
 import type { Line } from '@/data/api/schema';
 import { useServicesQuery } from '@/data/queries/catalog';
 import { useLineDetailQuery } from '@/data/queries/lineDetail';
@@ -13,6 +14,7 @@ import {
 /** The line's services, with the filter and the open service that the route names. */
 export function useServiceCatalog(line: Line) {
   const params = useLocalSearchParams<{ service?: string; category?: string }>();
+  const [linkedServiceId] = useState(params.service);
   const catalogQuery = useServicesQuery();
   const detailQuery = useLineDetailQuery(line.id);
 
@@ -21,10 +23,8 @@ export function useServiceCatalog(line: Line) {
     detailQuery.data &&
     listServiceEntries(catalogQuery.data, detailQuery.data.services, line.type);
   const openEntry = entries?.find(entry => entry.serviceId === params.service);
-  // A link to a service selects its category, which keeps its row in view after the sheet closes.
-  const filterKey = params.category ?? openEntry?.category;
-  const filters = listFilters(entries ?? []);
-  const selectedFilter = filters.find(filter => filter.key === filterKey) ?? filters[0];
+  const filters = listFilters(moveCategoryToFront(entries ?? [], linkedServiceId));
+  const selectedFilter = filters.find(filter => filter.key === params.category) ?? filters[0];
 
   return {
     query: {
@@ -38,18 +38,27 @@ export function useServiceCatalog(line: Line) {
     openEntry,
     isLinkUnavailable: !!params.service && !!entries && !openEntry,
     selectFilter: (category: string) => router.setParams({ category, service: undefined }),
-    setOpenService: (service: string | undefined) =>
-      router.setParams({ category: selectedFilter.key, service }),
+    setOpenService: (service: string | undefined) => router.setParams({ service }),
   };
+}
+
+/** Lists the category of `serviceId` first, so that its row is in view after its sheet closes. */
+function moveCategoryToFront(entries: ServiceEntry[], serviceId: string | undefined) {
+  const category = entries.find(entry => entry.serviceId === serviceId)?.category;
+  return [
+    ...entries.filter(entry => entry.category === category),
+    ...entries.filter(entry => entry.category !== category),
+  ];
 }
 
 function listFilters(entries: ServiceEntry[]) {
   const subscribed = entries.filter(isSubscribed);
+  const activeLabel = t('services.activeFilter');
   return [
     { key: 'all', label: t('services.all'), entries },
     {
       key: 'active',
-      label: t('services.activeFilter', { total: subscribed.length }),
+      label: subscribed.length > 0 ? `${activeLabel} ${subscribed.length}` : activeLabel,
       entries: subscribed,
     },
     ...listCategories(entries).map(category => ({

@@ -62,7 +62,7 @@ function ServicesContent({ line }: { line: Line }) {
   );
 
   return (
-    <ScreenLayout header={header} onRefresh={query.refetch}>
+    <ScreenLayout header={header} contentKey={selectedFilter.key} onRefresh={query.refetch}>
       <StaleBanner query={catalog.detailQuery} />
       {lines.length > 1 && <LinePicker line={line} onChange={setActiveLine} />}
       {line.status === 'suspended' && <Banner tone="warning" message={t('services.suspended')} />}
