@@ -1,5 +1,10 @@
 import { callControl, createUnlinkedNumber, PLANS, TEST_CARDS } from './support/control';
-import { createSingleLineSubscriber, sendDefaultGift, setOrderMode } from './support/orders';
+import {
+  createSingleLineSubscriber,
+  openWithLiveEvents,
+  sendDefaultGift,
+  setOrderMode,
+} from './support/orders';
 import { getVisibleText, openSignedIn, submitCardPage, tapButton } from './support/steps';
 import { expect, test } from './support/test';
 
@@ -32,12 +37,8 @@ test('a postpaid line pays for a gift on the card page', async ({ page }) => {
 
 test('an incoming gift appears live and can be accepted', async ({ page }) => {
   const subscriber = await createSingleLineSubscriber();
-  const socketAuthentication = page
-    .waitForEvent('websocket')
-    .then(socket => socket.waitForEvent('framereceived'));
-  await openSignedIn(page, subscriber, '/gifts?tab=received');
+  await openWithLiveEvents(page, subscriber, '/gifts?tab=received');
   await expect(getVisibleText(page, 'No gifts yet')).toBeVisible();
-  await socketAuthentication;
 
   await callControl('/gifts', { msisdn: subscriber.msisdn, amountFils: 3000 });
   await expect(getVisibleText(page, '3.000 JOD credit')).toBeVisible();

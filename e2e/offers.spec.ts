@@ -1,7 +1,8 @@
 import { createSubscriber, PLANS } from './support/control';
-import { getShopPage } from './support/orders';
+import { getShopPage, openWithLiveEvents } from './support/orders';
 import { openLineSwitcher, openSignedIn, tapButton } from './support/steps';
 import { expect, test } from './support/test';
+import { API_URL } from './support/urls';
 
 const PREPAID_LINE = { nickname: 'Personal' };
 const POSTPAID_LINE = { planCode: PLANS.postpaid, nickname: 'Work' };
@@ -20,18 +21,29 @@ test('Acceptance 11: Offers is hidden for a prepaid line and appears for a postp
   await expect(page.getByRole('heading', { name: 'Offers', exact: true })).toBeVisible();
 });
 
-for (const path of ['/offers', '/bills']) {
-  test(`switching to a prepaid line on ${path} leaves the user on Home`, async ({ page }) => {
-    await openSignedIn(page, await createSubscriber([POSTPAID_LINE, PREPAID_LINE]), path);
+test('switching to a prepaid line on Offers leaves the user on Home', async ({ page }) => {
+  await openSignedIn(page, await createSubscriber([POSTPAID_LINE, PREPAID_LINE]), '/offers');
 
-    await page.getByRole('button', { name: /Work/ }).click();
-    await expect(page).toHaveURL(path);
-    await page.getByRole('dialog').getByText('Personal').click();
+  await page.getByRole('button', { name: /Work.*Change/ }).click();
+  await page.getByRole('dialog').getByText('Personal').click();
 
-    await expect(page.getByRole('tab', { name: 'Home', selected: true })).toBeVisible();
-    await expect(page.getByRole('dialog')).toBeHidden();
+  await expect(page.getByRole('tab', { name: 'Home', selected: true })).toBeVisible();
+  await expect(page.getByRole('dialog')).toBeHidden();
+});
+
+test('a prepaid line that becomes active on Bills leaves the user on Home', async ({ page }) => {
+  const subscriber = await createSubscriber([POSTPAID_LINE, PREPAID_LINE]);
+  await openWithLiveEvents(page, subscriber, '/bills');
+  await expect(page.getByRole('heading', { name: 'Bills', exact: true })).toBeVisible();
+
+  // Bills switches only between billed lines, so the postpaid line is removed from another device.
+  await fetch(`${API_URL}/v1/lines/${subscriber.lines[0]!.id}`, {
+    method: 'DELETE',
+    headers: { Authorization: `Bearer ${subscriber.token}` },
   });
-}
+
+  await expect(page.getByRole('tab', { name: 'Home', selected: true })).toBeVisible();
+});
 
 test("an offer's terms open in a browser page", async ({ page }) => {
   await openSignedIn(page, await createSubscriber([POSTPAID_LINE]), '/offers?offer=honor_400');

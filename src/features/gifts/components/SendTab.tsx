@@ -18,26 +18,26 @@ export function SendTab({ activeLine, params }: { activeLine: Line; params: Gift
   const formKey = [params.to, params.type, params.amount, params.dataMB].join();
 
   return (
-    <>
-      <QueryContent query={tariffsQuery} skeleton={<GiftFormSkeleton />}>
-        {tariffs => (
+    <QueryContent query={tariffsQuery} skeleton={<GiftFormSkeleton />}>
+      {tariffs => (
+        <>
           <GiftForm key={formKey} activeLine={activeLine} tariffs={tariffs} params={params} />
-        )}
-      </QueryContent>
-      <SectionHeading title={t('gifts.sent')} />
-      <GiftList
-        direction="sent"
-        emptyState={
-          <ListSection>
-            <ListItem
-              leading={<TintedIcon icon={Gift} tone="neutral" />}
-              title={t('gifts.noSentTitle')}
-              subtitle={t('gifts.noSentMessage')}
-            />
-          </ListSection>
-        }
-      />
-    </>
+          <SectionHeading title={t('gifts.sent')} />
+          <GiftList
+            direction="sent"
+            emptyState={
+              <ListSection>
+                <ListItem
+                  leading={<TintedIcon icon={Gift} tone="neutral" />}
+                  title={t('gifts.noSentTitle')}
+                  subtitle={t('gifts.noSentMessage')}
+                />
+              </ListSection>
+            }
+          />
+        </>
+      )}
+    </QueryContent>
   );
 }
 

@@ -7,6 +7,7 @@ import { ListItem } from '@/components/ListItem';
 import { ListSection } from '@/components/ListSection';
 import { Sheet } from '@/components/Sheet';
 import { SupportingText } from '@/components/Text';
+import { setActiveLine, useActiveLine } from '@/data/activeLine';
 import type { Line } from '@/data/api/schema';
 import { useLines } from '@/data/queries/home';
 import { isBilled } from '@/domain/lines/lineType';
@@ -61,4 +62,11 @@ export function LinePicker({ line, title, onChange }: LinePickerProps) {
       )}
     </>
   );
+}
+
+/** Names and switches the active line. It renders nothing for a user with one line. */
+export function ActiveLinePicker() {
+  const lines = useLines();
+  const line = useActiveLine();
+  return line && lines.length > 1 ? <LinePicker line={line} onChange={setActiveLine} /> : null;
 }

@@ -13,14 +13,12 @@ import { SkeletonBlock } from '@/components/SkeletonBlock';
 import { StaleBanner } from '@/components/StaleBanner';
 import { TitleBar } from '@/components/TitleBar';
 import { ToolbarButton } from '@/components/ToolbarButton';
-import { setActiveLine } from '@/data/activeLine';
 import type { Offer } from '@/data/api/schema';
 import { useIsOnline } from '@/data/connectivity';
 import { useOffersQuery } from '@/data/queries/catalog';
-import { useLines } from '@/data/queries/home';
 import { Column } from '@/design-system/layout';
 import { CARD_GAP, RADII } from '@/design-system/metrics';
-import { LinePicker } from '@/features/lines';
+import { ActiveLinePicker } from '@/features/lines';
 import { t } from '@/i18n';
 import { useRouteLine } from '@/navigation/useRouteLine';
 import { OfferCard } from '../components/OfferCard';
@@ -29,8 +27,7 @@ import { OfferSheet } from '../components/OfferSheet';
 /** The tab exists only for a postpaid line. The route's `offer` opens that offer. */
 export function OffersScreen() {
   const params = useLocalSearchParams<{ offer?: string }>();
-  const line = useRouteLine();
-  const lines = useLines();
+  useRouteLine();
   const isOnline = useIsOnline();
   const query = useOffersQuery();
   const [chosenKind, chooseKind] = useState<Offer['deviceKind']>();
@@ -73,7 +70,7 @@ export function OffersScreen() {
   return (
     <ScreenLayout header={header} contentKey={selectedKind} onRefresh={query.refetch}>
       {(!isOnline || query.isError) && <StaleBanner query={query} />}
-      {line && lines.length > 1 && <LinePicker line={line} onChange={setActiveLine} />}
+      <ActiveLinePicker />
       {!!params.offer && query.isSuccess && !openOffer && (
         <Banner tone="info" message={t('offers.unavailable')} />
       )}

@@ -12,10 +12,8 @@ import { SkeletonBlock, SkeletonList } from '@/components/SkeletonBlock';
 import { StaleBanner } from '@/components/StaleBanner';
 import { TitleBar } from '@/components/TitleBar';
 import { ToolbarButton } from '@/components/ToolbarButton';
-import { setActiveLine } from '@/data/activeLine';
 import type { Line } from '@/data/api/schema';
-import { useLines } from '@/data/queries/home';
-import { LinePicker, RouteLineGuard } from '@/features/lines';
+import { ActiveLinePicker, RouteLineGuard } from '@/features/lines';
 import { t } from '@/i18n';
 import { ServiceCatalog } from '../components/ServiceCatalog';
 import { ServiceSheet } from '../components/ServiceSheet';
@@ -31,7 +29,6 @@ export function ServicesScreen() {
 }
 
 function ServicesContent({ line }: { line: Line }) {
-  const lines = useLines();
   const catalog = useServiceCatalog(line);
   const { query, selectedFilter, openEntry } = catalog;
 
@@ -64,7 +61,7 @@ function ServicesContent({ line }: { line: Line }) {
   return (
     <ScreenLayout header={header} contentKey={selectedFilter.key} onRefresh={query.refetch}>
       <StaleBanner query={catalog.detailQuery} />
-      {lines.length > 1 && <LinePicker line={line} onChange={setActiveLine} />}
+      <ActiveLinePicker />
       {line.status === 'suspended' && <Banner tone="warning" message={t('services.suspended')} />}
       {catalog.isLinkUnavailable && <Banner tone="info" message={t('services.unavailable')} />}
       <QueryContent query={query} skeleton={<ServicesSkeleton />}>
