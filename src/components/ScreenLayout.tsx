@@ -11,6 +11,8 @@ interface ScreenLayoutProps {
   /** The main action. It stays above the keyboard and the home indicator. */
   footer?: ReactNode;
   onRefresh?: () => Promise<unknown>;
+  /** A new value, such as another filter, remounts the content and scrolls to its top. */
+  contentKey?: string;
   /** Omits the scroll view and its padding, for a list, a map or a web view. */
   hasOwnScroll?: boolean;
   children: ReactNode;
@@ -20,6 +22,7 @@ export function ScreenLayout({
   header,
   footer,
   onRefresh,
+  contentKey,
   hasOwnScroll,
   children,
 }: ScreenLayoutProps) {
@@ -32,6 +35,7 @@ export function ScreenLayout({
           <View style={{ flex: 1 }}>{children}</View>
         ) : (
           <ScrollView
+            key={contentKey}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={{ flexGrow: 1 }}
             refreshControl={onRefresh && <RefreshControl {...refreshProps} />}

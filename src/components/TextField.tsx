@@ -15,6 +15,8 @@ import { InsideSheetContext } from './Sheet';
 import { SupportingText, Text } from './Text';
 
 export interface TextFieldProps extends Omit<TextInputProps, 'style'> {
+  /** Lets a form focus the input, which scrolls its error into view. */
+  ref?: (input: { focus: () => void } | null | undefined) => void;
   label: string;
   /** Gives the label only to screen readers. */
   isLabelHidden?: boolean;

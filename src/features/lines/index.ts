@@ -1,5 +1,5 @@
 export { EditLineSheet } from './components/EditLineSheet';
-export { LinePicker } from './components/LinePicker';
+export { ActiveLinePicker, LinePicker } from './components/LinePicker';
 export { LineSwitcher } from './components/LineSwitcher';
 export { NoLinesState } from './components/NoLinesState';
 export { RouteLineGuard } from './components/RouteLineGuard';

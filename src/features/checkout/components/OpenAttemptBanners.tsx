@@ -18,7 +18,7 @@ export function OpenAttemptBanners() {
       tone="info"
       icon={Clock}
       message={maskAmounts(
-        t('checkout.openAttempt', {
+        t(request.intent.serviceId ? 'services.openAttempt' : 'checkout.openAttempt', {
           amount: formatJod(request.quotedTotalFils),
           number: formatMsisdn(targetMsisdn),
         }),

@@ -3,7 +3,6 @@ import EyeOff from 'lucide-react-native/icons/eye-off';
 import { View } from 'react-native';
 
 import { MainAmount, useAmountMask } from '@/components/AmountText';
-import { Button } from '@/components/Button';
 import { GradientSurface } from '@/components/GradientSurface';
 import { StatusTag } from '@/components/StatusTag';
 import { Text } from '@/components/Text';
@@ -14,14 +13,12 @@ import { Row } from '@/design-system/layout';
 import { RADII } from '@/design-system/metrics';
 import { isBilled } from '@/domain/lines/lineType';
 import { joinParts } from '@/domain/text/bidi';
+import { LineActions } from '@/features/lineDetail';
 import { localizeText, t } from '@/i18n';
 import { formatDayAndMonth } from '@/i18n/dates';
 import { formatJod } from '@/i18n/quantities';
-import { ACTION_REGISTRY, type ActionKey } from '@/navigation/actions';
-import { useOpenAction } from '@/navigation/useOpenAction';
 
 export function LineBalanceCard({ line }: { line: Line }) {
-  const openAction = useOpenAction();
   const maskAmounts = useAmountMask();
   const areAmountsHidden = usePreferencesStore(state => state.areAmountsHidden);
   const note = describeDebtOrCredit(line);
@@ -47,19 +44,9 @@ export function LineBalanceCard({ line }: { line: Line }) {
           {maskAmounts(note)}
         </Text>
       )}
-      <Row wrap gap={8} style={{ marginTop: 14 }}>
-        {listActions(line).map(({ key, label }, index) => (
-          <Button
-            key={key}
-            isCompact
-            grow={1}
-            variant={index === 0 ? 'primaryOnGradient' : 'secondaryOnGradient'}
-            label={label}
-            requiresConnection={ACTION_REGISTRY[key].requiresConnection}
-            onPress={() => openAction(key)}
-          />
-        ))}
-      </Row>
+      <View style={{ marginTop: 14 }}>
+        <LineActions line={line} isOnGradient />
+      </View>
       <View style={{ position: 'absolute', top: 8, end: 8 }}>
         <ToolbarButton
           isPlain
@@ -75,18 +62,6 @@ export function LineBalanceCard({ line }: { line: Line }) {
 
 function toggleAmounts() {
   usePreferencesStore.setState(state => ({ areAmountsHidden: !state.areAmountsHidden }));
-}
-
-function listActions(line: Line): { key: ActionKey; label: string }[] {
-  if (!isBilled(line.type)) {
-    return [
-      { key: 'recharge', label: t('home.recharge') },
-      { key: 'renew_plan', label: t('home.renew') },
-    ];
-  }
-  const viewBills = { key: 'view_bills', label: t('home.viewBills') } as const;
-  const isOwing = line.amountDueFils + line.deferredDebtFils > 0;
-  return isOwing ? [{ key: 'pay_bill', label: t('home.payNow') }, viewBills] : [viewBills];
 }
 
 function describeDeadline({ expiryDate, dueDate, status, overdue }: Line): string {
