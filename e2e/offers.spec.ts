@@ -72,3 +72,9 @@ test('an offer opens from Search', async ({ page }) => {
     .click();
   await expect(page.getByRole('dialog', { name: 'Honor 400' })).toBeVisible();
 });
+
+test('one tap on Home opens the shop', async ({ page }) => {
+  await openSignedIn(page, await createSubscriber([PREPAID_LINE]));
+  await tapButton(page, 'Shop');
+  await expect(getShopPage(page).getByRole('link', { name: 'Get a line' })).toBeVisible();
+});
