@@ -7,7 +7,7 @@ export const repeats = {
   addFromHistory: 'Add from History',
   emptyTitle: 'No repeats yet',
   emptyMessage: 'Save a payment you make often, then start it with a tap or your voice.',
-  confirmationNote: 'You always confirm in the app before anything is paid.',
+  confirmationNote: 'Nothing is paid until you confirm.',
   whatToSay: 'Say to your voice assistant',
   command: '“Open {{phrase}} in Sila”',
   phrase: 'Phrase',

@@ -10,7 +10,6 @@ import { formatCard, TRANSACTION_ICONS } from '@/components/transactions/transac
 import { describeError } from '@/data/api/errors';
 import type { Transaction } from '@/data/api/schema';
 import { Column } from '@/design-system/layout';
-import { joinParts } from '@/domain/text/bidi';
 import { t } from '@/i18n';
 import { useTemplateLabels } from '../hooks/useTemplateLabels';
 import { formatVoiceCommand, getPhraseError } from '../phrases';
@@ -36,7 +35,7 @@ export function PhraseEditor({
         <ListItem
           leading={<TintedIcon {...TRANSACTION_ICONS[transaction.type]} />}
           title={action}
-          subtitle={joinParts(target, transaction.card && formatCard(transaction.card))}
+          subtitle={transaction.card ? `${target} · ${formatCard(transaction.card)}` : target}
         />
       </ListSection>
       <TextField

@@ -77,6 +77,17 @@ describe('the editor', () => {
     expect(listBarLabels()).toEqual(['Recharge', 'Stores']);
   });
 
+  it('adds a removed action again', async () => {
+    await renderHome({ actionKeys: ['recharge', 'send_gift'] });
+    await pressButton('Edit');
+
+    await pressButton('Remove Recharge');
+    await pressButton('Add Recharge');
+    await pressButton('Save');
+
+    expect(listBarLabels()).toEqual(['Gifts', 'Recharge']);
+  });
+
   it('refuses a seventh action', async () => {
     await renderApp({ path: '/shortcuts' });
 
