@@ -57,7 +57,6 @@ type Services struct {
 
 // Handlers implements api.StrictServerInterface, one file per resource.
 type Handlers struct {
-	api.StrictServerInterface
 	Services
 	Settings       config.Config
 	Now            func() time.Time

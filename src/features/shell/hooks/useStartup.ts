@@ -20,9 +20,6 @@ export function useStartup(): { isReady: boolean } {
       .then(() => setResult({}))
       .catch((error: unknown) => setResult({ error }))
       .finally(hideAsync);
-    // This client has no provider to subscribe it to focus and connectivity changes.
-    publicQueryClient.mount();
-    return () => publicQueryClient.unmount();
   }, [device]);
 
   if (result?.error) throw result.error;
