@@ -68,6 +68,7 @@ export function TransactionList({ filter, header, emptyState }: TransactionListP
       onEndReached={requestNextPage}
       onEndReachedThreshold={1}
       maintainVisibleContentPosition={{ disabled: true }}
+      scrollEnabled={!query.isPending}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={{
