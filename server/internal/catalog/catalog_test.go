@@ -129,6 +129,7 @@ func TestOfferTermsPage(t *testing.T) {
 		page := string(client.Get("/v1/catalog/offers/phone_a/terms?language=ar").Body)
 		assert.Contains(t, page, `<html lang="ar" dir="rtl">`)
 		assert.Contains(t, page, "24 شهراً")
+		assert.Contains(t, page, "9 كانون الثاني 2027")
 	})
 	t.Run("escapes the operator's text", func(t *testing.T) {
 		assert.Contains(t, string(client.Get("/v1/catalog/offers/phone_a/terms?language=en").Body), "One &lt;b&gt;per&lt;/b&gt; line.")

@@ -67,7 +67,6 @@ func buildOfferTermsPage(offer postgres.Offer, lang i18n.Language) offerTermsPag
 	if offer.PostpaidOnly {
 		eligibleLines = translate("postpaid_lines")
 	}
-	dateLayout := i18n.Text{En: "2 January 2006", Ar: "2006/1/2"}.In(lang)
 	return offerTermsPage{
 		Language:        lang,
 		Title:           translate("title"),
@@ -80,7 +79,7 @@ func buildOfferTermsPage(offer postgres.Offer, lang i18n.Language) offerTermsPag
 			{Label: translate("saving"), Value: translate("saving_value")},
 			{Label: translate("commitment"), Value: commitment},
 			{Label: translate("eligibility"), Value: eligibleLines},
-			{Label: translate("valid_until"), Value: offer.ValidUntil.Format(dateLayout)},
+			{Label: translate("valid_until"), Value: i18n.FormatDayAndMonth(offer.ValidUntil).In(lang) + offer.ValidUntil.Format(" 2006")},
 		},
 		TermsHeading: translate("terms"),
 		Terms:        i18n.Text{En: offer.TermsEn, Ar: offer.TermsAr}.In(lang),
