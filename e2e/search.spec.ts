@@ -39,7 +39,7 @@ test('opens a service, an offer and an invoice from Search', async ({ page }) =>
   await typeQuery(page, 'ايباد');
   await tapButton(page, /^Apple iPad Air/);
   await expect(page.getByRole('dialog')).toContainText('pen and keyboard are sold separately');
-  await tapButton(page, t('common.close'));
+  await page.getByRole('button', { name: t('common.close') }).click({ position: { x: 8, y: 8 } });
 
   await typeQuery(page, invoice.number);
   await tapButton(page, /32\.850/);

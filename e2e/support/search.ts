@@ -7,8 +7,10 @@ export function openSearch(page: Page) {
   return tapButton(page, t('search.launcher'));
 }
 
-export function typeQuery(page: Page, query: string) {
-  return page.getByRole('searchbox').fill(query);
+/** Also waits for the results, which render after the field. */
+export async function typeQuery(page: Page, query: string) {
+  await page.getByRole('searchbox').fill(query);
+  await page.evaluate(() => new Promise<void>(resolve => requestIdleCallback(() => resolve())));
 }
 
 /** Waits until the phone's storage has every searchable part of the catalog. */

@@ -1,6 +1,6 @@
-import { openURL } from 'expo-linking';
 import Mail from 'lucide-react-native/icons/mail';
 import Phone from 'lucide-react-native/icons/phone';
+import { Linking } from 'react-native';
 
 import { useConfigurationQuery } from '@/data/queries/configuration';
 import { isolateLtr } from '@/domain/text/bidi';
@@ -47,5 +47,5 @@ export function SupportContacts({ emailSubject = '', emailBody = '' }: SupportCo
 }
 
 function openContactUrl(url: string) {
-  openURL(url).catch(() => showSnackbar(t('help.noApp')));
+  Linking.openURL(url).catch(() => showSnackbar(t('help.noApp')));
 }

@@ -64,7 +64,8 @@ export function analyzeDocument(
     normalizedTitles: titles.map(normalizeSearchText),
     titles: titleSequences,
     aliases: [...aliases.map(alias => analyzeText(alias, lexicon)), ...topicAliases],
-    bodyTerms: [...lexemes].flatMap(lexeme => lexeme.terms),
+    // A single digit in a body text is not what "recharge 5" asks for.
+    bodyTerms: [...lexemes].flatMap(lexeme => lexeme.terms).filter(term => term.length > 1),
     lexemes,
   };
 }

@@ -25,7 +25,7 @@ export function highlightMatches(
     const words = splitWords(part);
     const isMatch = [...words, words.join('')]
       .flatMap(word => lexicon.getLexeme(word)?.terms ?? [])
-      .some(term => terms.has(term) && !PLAIN_TERMS.includes(term));
+      .some(term => terms.has(term) && term.length > 1 && !PLAIN_TERMS.includes(term));
     const previous = segments.at(-1);
     if (previous?.isMatch === isMatch) previous.text += part;
     else segments.push({ text: part, isMatch });

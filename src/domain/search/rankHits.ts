@@ -25,7 +25,7 @@ const KIND_WEIGHTS: Record<DocumentKind, number> = {
   service: 1,
   offer: 1,
   store: 1,
-  faq: 0.97,
+  faq: 0.95,
 };
 const OWN_WORD_BOOST = 1.1;
 const COVERAGE_EXPONENT = 0.4;

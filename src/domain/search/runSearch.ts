@@ -1,9 +1,12 @@
+import type { MatchInfo } from 'minisearch';
+
 import { analyzeQuery } from './analyzeQuery';
 import { isOnTopic } from './isOnTopic';
 import { normalizeSearchText } from './normalizeSearchText';
 import { rankHits } from './rankHits';
 import type { SearchIndex } from './searchIndex';
 import type { Candidate, Token } from './tokens';
+import { classifyTerm } from './vocabulary/concepts';
 
 export interface SearchOutcome {
   /** Document ids, best first. */
@@ -40,8 +43,15 @@ export function runSearch(
   const exactHits = hits.filter(({ document }) =>
     document.normalizedTitles.includes(normalizedQuery),
   );
-  const strongHits = ranking.filter(({ score }) => score >= best.score * MIN_RELATIVE_SCORE);
+  const strongHits = ranking
+    .filter(({ score }) => score >= best.score * MIN_RELATIVE_SCORE)
+    .filter(hit => hasSubject(hit.fieldsByTerm) || !hasSubject(best.fieldsByTerm));
   return { ids: [...new Set([...exactHits, ...strongHits].map(hit => hit.document.id))], terms };
+}
+
+/** False for a document that shares only qualifiers, such as "how much", with the query. */
+function hasSubject(fieldsByTerm: MatchInfo): boolean {
+  return Object.keys(fieldsByTerm).some(term => classifyTerm(term) !== 'qualifier');
 }
 
 /** Keeps a less likely reading of a word from winning only because its term is rarer. */

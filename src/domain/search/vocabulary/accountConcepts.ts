@@ -14,7 +14,7 @@ export const ACCOUNT_CONCEPTS = {
   logout: `logout log-out sign-out
     خروج تسجيل-خروج`,
   biometric: `biometric fingerprint finger thumb face face-id touch-id facial thumbprint
-    faceprint
+    faceprint passwordless
     بصمة إصبع وجه فيس-اي-دي بيومتري`,
   locked: `lock blocked unlock unblock attempts tries too-many-wrong too-many-times
     قفل مقفل مقفول انقفل مسكر تسكر سكر محظور محاولات انحظر`,
@@ -33,7 +33,7 @@ export const ACCOUNT_CONCEPTS = {
     آمن أمان خصوصية مضمون سرية خايف`,
   protect: `protect protection guard preserve saver
     حماية احمي حافظ`,
-  save: `save stored store on-file my-cards
+  save: `save stored store on-file
     حفظ محفوظ مخزن خزن بطاقاتي`,
   language: `language arabic english translate locale lang
     لغة عربي إنجليزي إنكليزي انجلش انقليزي ترجمة عربية إنجليزية`,

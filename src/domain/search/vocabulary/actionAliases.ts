@@ -4,7 +4,8 @@
  */
 export const ACTION_ALIASES: Record<string, string> = {
   recharge: `recharge, add balance, buy balance, add money, recharge line, recharge phone,
-    recharge dinar, recharge bank, balance finished, without balance, low balance, more balance`,
+    recharge dinar, recharge bank, balance finished, without balance, low balance, more balance,
+    where recharge`,
   redeem_voucher: `voucher, card, redeem card, card recharge, card code, voucher code,
     card number, 14 digit, recharge voucher`,
   pay_bill: `pay, bill, pay due, money due, pay fiber bill, pay internet bill, pay phone bill,

@@ -88,7 +88,7 @@ export const NETWORK_CONCEPTS = {
     واي-فاي وايرلس لاسلكي`,
   router: `router modem
     راوتر روتر مودم`,
-  portable: `portable mifi pocket hotspot dongle mini
+  portable: `portable mifi pocket hotspot dongle mini travel-router
     متنقل محمول ماي-فاي جيب هوت-سبوت صغير`,
   fourG: `4g lte
     فور-جي`,
@@ -104,15 +104,16 @@ export const NETWORK_CONCEPTS = {
   repair: `repair fix
     تصليح إصلاح صلح صيانة`,
   voicemail: `voicemail voice-mail voice-message answering-machine answerphone mailbox
-    leave-message leave-a-message voicebox recorded-message greeting
+    leave-message leave-a-message voicebox recorded-message greeting voice-inbox
     بريد-صوتي رسالة-صوتية رسائل-صوتية رسايل-صوتية فويس-ميل مجيب رد-آلي يترك-رسالة صندوق-صوتي`,
   forward: `forward divert diversion redirect reroute follow-me
     تحويل حول توجيه تحويلة`,
   waiting: `waiting wait hold busy
     انتظار ويتنج مشغول`,
   missed: `missed miss who-called unanswered unreachable who-rang who-phoned unreached mca
+    who-tried
     فائتة فايتة فاتني فاتتني مسد مس-كول مين-اتصل مين-رن مغلق لم-يرد ما-رديت مفقودة راحت-علي
-    حكى-معي`,
+    حكى-معي مين-حاول`,
   tone: `tone tune ringtone ringback ring-back rbt melody jingle hello-tune
     نغمة رنة رنين توت كول-تون`,
   hide: `hide hidden private anonymous conceal withhold mask caller-id clir unknown incognito

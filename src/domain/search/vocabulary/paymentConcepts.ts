@@ -12,7 +12,7 @@ export const PAYMENT_CONCEPTS = {
   voucher: `voucher coupon scratch scratch-card recharge-card prepaid-card recharge-code
     recharge-pin topup-card gift-card prepaid-pin top-up-card top-up-code refill-card
     قسيمة قسائم كوبون فاوتشر كشط بطاقة-شحن كرت-شحن كروت-شحن كود-شحن رمز-شحن كرت-تعبئة بطاقة-تعبئة`,
-  card: `card my-cards
+  card: `card
     بطاقة بطائق كرت كروت كارت كارد بطاقاتي`,
   bank: `bank banking visa mastercard debit amex credit-card master-card cvv plastic atm
     بنك بنوك بنكية فيزا ماستر ماستركارد ائتمان ائتمانية صراف مصرفية كريدت-كارد بنكي`,
@@ -27,6 +27,7 @@ export const PAYMENT_CONCEPTS = {
   tax: `tax vat fee gst levy surcharge duty stamp government excise tariff-fee
     ضريبة ضرائب ضرايب رسوم طوابع حكومية عمولة جمرك`,
   deduct: `deduct deduction charge took taken debited withdrawn eaten drained swallowed eat drain
+    charges charged
     خصم انخصم سحب انسحب اقتطاع اقتطع أكل بوكل بياكل أخذوا أخدوا خصموا ياكل أكلتوا بسحب شفط`,
   missing: `missing disappear vanish gone less decrease evaporated
     اختفى اختفت مختفي راح طار نقص ناقص تبخر بروح بطير بنقص`,

@@ -45,8 +45,9 @@ export const QUALIFIERS = {
   twice: `twice double duplicate two-times
     مرتين دبل مكرر مزدوج`,
   high: `high expensive too-much huge big overcharged shock costly unexpected increased went-up
-    jumped spike doubled overcharge paying-more
-    عالي أعلى غالي مرتفع ارتفاع ارتفعت زايد زادت نار عالية غالية هالقد كبيرة مبالغ-فيها`,
+    jumped spike doubled overcharge paying-more so-much
+    عالي أعلى غالي مرتفع ارتفاع ارتفعت زايد زادت نار عالية غالية هالقد كبيرة مبالغ-فيها طالعة-كتير
+    طالعة-كثير`,
   cost: `cost price rate cheap
     سعر أسعار تكلفة تكاليف كلفة كلف تعرفة بكم أرخص رخيص`,
   avoid: `avoid prevent reduce
@@ -77,8 +78,8 @@ export const QUALIFIERS = {
     أسبوعي أسبوع ٧-أيام سبع-أيام`,
   monthly: `monthly month 30-day
     شهري شهر ٣٠-يوم`,
-  old: `old last
-    قديم ماضي`,
+  old: `old last latest
+    قديم ماضي آخر أخير`,
   forgot: `forgot forget forgotten
     نسيت ناسي`,
   app: `app application
