@@ -26,15 +26,20 @@ export function removeArticle(word: string, minStemLength = 3): string {
 
 /** The normalized words that search knows: the vocabulary and the words of the catalog. */
 export class Lexicon {
-  /** For prefix and fuzzy look-ups. */
-  readonly tree = new SearchableMap<Lexeme>();
   /** Every prefix of every Arabic word, to prune transliterations. */
   readonly arabicPrefixes = new Set<string>();
+  private readonly arabicTree = new SearchableMap<Lexeme>();
+  private readonly latinTree = new SearchableMap<Lexeme>();
   private readonly lexemes = new Map<string, Lexeme>();
   private readonly phrasesByFirstLemma = new Map<string, Phrase[]>();
 
   getLexeme(word: string): Lexeme | undefined {
     return this.lexemes.get(word);
+  }
+
+  /** The words in the script of `word`, for prefix and fuzzy look-ups. */
+  getTree(word: string): SearchableMap<Lexeme> {
+    return isArabicWord(word) ? this.arabicTree : this.latinTree;
   }
 
   /** Longest first. */
@@ -98,7 +103,7 @@ export class Lexicon {
 
   private setLexeme(word: string, lexeme: Lexeme): Lexeme {
     this.lexemes.set(word, lexeme);
-    this.tree.set(word, lexeme);
+    this.getTree(word).set(word, lexeme);
     if (isArabicWord(word)) {
       for (let end = 1; end <= word.length; end++) this.arabicPrefixes.add(word.slice(0, end));
     }

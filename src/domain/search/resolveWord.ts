@@ -53,7 +53,7 @@ export function completeWord(prefix: string, lexicon: Lexicon): Candidate[] {
   const barePrefix = removeArticle(prefix, 2);
   const completions: Candidate[] = [];
   for (const form of new Set([prefix, barePrefix])) {
-    for (const [word, lexeme] of lexicon.tree.atPrefix(form)) {
+    for (const [word, lexeme] of lexicon.getTree(form).atPrefix(form)) {
       const { completionPenalty, minPrefixLength } = SOURCE_RULES[lexeme.source];
       if (lexeme.terms.length === 0 || barePrefix.length < minPrefixLength) continue;
       // The word that is closest to being finished comes first.
@@ -68,12 +68,14 @@ export function completeWord(prefix: string, lexicon: Lexicon): Candidate[] {
 }
 
 function listGuesses(word: string, lexicon: Lexicon, isPartial: boolean): Candidate[] {
+  const transliterations = isArabicWord(word) ? [] : transliterateArabizi(word, lexicon);
+  const isArabizi = transliterations.length > 0 && /\d/.test(word);
   const guesses = [
     ...completeWord(word, lexicon).map(guess =>
       lowerConfidence(guess, isPartial ? 0 : FINISHED_WORD_PENALTY),
     ),
-    ...(isArabicWord(word) ? [] : transliterateArabizi(word, lexicon)),
-    ...correctTypo(word, lexicon),
+    ...transliterations,
+    ...(isArabizi ? [] : correctTypo(word, lexicon)),
   ];
   return guesses.map(guess => {
     const { source, terms } = guess.lexeme;

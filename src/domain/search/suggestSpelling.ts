@@ -26,7 +26,7 @@ export function suggestSpelling(
 }
 
 function findClosestWord({ lexicon, spellings }: SearchIndex, word: string): string | undefined {
-  const [closest] = [...lexicon.tree.fuzzyGet(word, MAX_EDIT_COUNT).keys()]
+  const [closest] = [...lexicon.getTree(word).fuzzyGet(word, MAX_EDIT_COUNT).keys()]
     .filter(candidate => spellings.has(candidate))
     .map(candidate => ({ candidate, cost: measureEditCost(word, candidate) }))
     .filter(({ cost }) => cost <= word.length * MAX_COST_PER_LETTER)

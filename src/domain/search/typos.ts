@@ -5,7 +5,7 @@ import type { Candidate } from './tokens';
 
 const MIN_WORD_LENGTH = 3;
 const MIN_LENGTH_FOR_TWO_EDITS = 6;
-const SETTLED_CONFIDENCE = 0.8;
+const SETTLED_CONFIDENCE = 0.78;
 const COST_PENALTY = 1.5;
 const AFFIX_PENALTY = 0.03;
 
@@ -27,7 +27,7 @@ export function correctTypo(word: string, lexicon: Lexicon): Candidate[] {
   ) {
     return corrections;
   }
-  const farNeighbors = [...lexicon.tree.fuzzyGet(wholeForm.stem, 2).keys()];
+  const farNeighbors = [...lexicon.getTree(wholeForm.stem).fuzzyGet(wholeForm.stem, 2).keys()];
   return [...corrections, ...rateNeighbors(wholeForm, farNeighbors, lexicon)];
 }
 
@@ -47,7 +47,7 @@ function listCloseNeighbors(word: string, lexicon: Lexicon): string[] {
   const transpositions = [...word.slice(1)].map(
     (letter, index) => word.slice(0, index) + letter + word[index] + word.slice(index + 2),
   );
-  return [...lexicon.tree.fuzzyGet(word, 1).keys(), ...transpositions];
+  return [...lexicon.getTree(word).fuzzyGet(word, 1).keys(), ...transpositions];
 }
 
 function rateNeighbors(
