@@ -100,7 +100,7 @@ test('transaction, receipt and problem report', async ({ page }) => {
   await getVisibleText(page, declinedRecharge.reference).waitFor();
   await captureScreen(page, 'transaction-failed');
   await tapButton(page, t('history.report.title'));
-  await getVisibleText(page, t('history.report.call')).waitFor();
+  await getVisibleText(page, t('help.callSupport')).waitFor();
   await captureScreen(page, 'transaction-report');
 });
 

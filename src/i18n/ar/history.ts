@@ -104,10 +104,7 @@ export const history = {
   report: {
     title: 'الإبلاغ عن مشكلة',
     hint: 'زوّد فريق الدعم بهذا الرقم المرجعي.',
-    call: 'الاتصال بالدعم',
-    email: 'مراسلة الدعم',
     emailSubject: 'مشكلة بخصوص {{reference}}',
     emailBody: 'الرقم المرجعي: {{reference}}\n{{summary}}\n\nوصف المشكلة:\n',
-    noApp: 'لا يوجد تطبيق على هذا الهاتف لفتح ذلك.',
   },
 };

@@ -104,10 +104,7 @@ export const history = {
   report: {
     title: 'Report a problem',
     hint: 'Give this reference to our support team.',
-    call: 'Call support',
-    email: 'Email support',
     emailSubject: 'Problem with {{reference}}',
     emailBody: 'Reference: {{reference}}\n{{summary}}\n\nWhat went wrong:\n',
-    noApp: 'No app on this phone can open that.',
   },
 };
