@@ -3,6 +3,7 @@ package installation
 import (
 	"os/exec"
 	"testing"
+	"time"
 
 	"github.com/samber/lo"
 
@@ -45,10 +46,11 @@ func startDaemon(t testing.TB, command *exec.Cmd, readyPattern string) *Daemon {
 	return daemon
 }
 
-// KillAndRestart sends SIGKILL and starts the same command again, on the same ports.
-func (d *Daemon) KillAndRestart() {
+// RestartProcess sends SIGKILL and, after downtime, starts the same command on the same ports.
+func (d *Daemon) RestartProcess(downtime time.Duration) {
 	d.t.Helper()
 	d.KillProcess()
+	time.Sleep(downtime)
 	command := exec.Command(d.Path, d.Args[1:]...)
 	command.Env = d.Env
 	*d = *startDaemon(d.t, command, d.readyPattern)
