@@ -1,6 +1,6 @@
 version: '2'
 run:
-  build-tags: [integration]
+  build-tags: [faults, integration]
   allow-parallel-runners: true
 linters:
   enable: [bodyclose, depguard, errorlint, gocritic, nilerr, revive, unconvert, usetesting]

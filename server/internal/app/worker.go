@@ -39,6 +39,12 @@ func (a *App) RunWorker(ctx context.Context) error {
 		Redis:       a.Redis,
 		Dispatcher:  a.NewDispatcher(),
 		Concurrency: a.Settings.Worker.Concurrency,
+		QueuesByKind: map[string]string{
+			string(payment.RefundChargeJob):      "card_gateway",
+			string(payment.SettleCardPaymentJob): "card_gateway",
+			string(payment.SettleCardSetupJob):   "card_gateway",
+			string(provisioning.PollOrderJob):    "ordering",
+		},
 		PeriodicJobs: []jobs.PeriodicJob{
 			{Name: "charge_recurring_services", Interval: time.Minute, Run: a.LineServices.ChargeRecurringServices},
 			{Name: "delete_expired_records", Interval: time.Hour, Run: a.DeleteExpiredRecords},

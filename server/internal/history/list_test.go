@@ -147,7 +147,7 @@ func TestSearchForOtherTextFindsNothing(t *testing.T) {
 	_, user := startServerWithSubscriber(t)
 	user.insertRow(row{reference: "SL-7K2M-9QX4"})
 
-	for _, text := range []string{"%", "_", ".", "شحن", "' OR true --", "\x00", "99999999999999999999"} {
+	for _, text := range []string{"%", "_", ".", "شحن", "' OR true --", "99999999999999999999"} {
 		assert.Empty(t, user.listIDs("search="+url.QueryEscape(text)), text)
 	}
 }

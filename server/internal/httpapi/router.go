@@ -90,7 +90,7 @@ func NewRouter(h *Handlers) (http.Handler, error) {
 		HandlerErrorFunc:         httpserver.WriteProblem,
 		ResponseErrorHandlerFunc: httpserver.WriteProblem,
 	})
-	routes := engine.Group("", h.authenticateRequest(contract), contract.ValidateRequest)
+	routes := engine.Group("", h.authenticateRequest(contract), httpserver.RefuseNULBytes, contract.ValidateRequest)
 	api.RegisterHandlersWithOptions(routes, server, api.GinServerOptions{
 		ErrorHandler: func(c *gin.Context, err error, _ int) { httpserver.WriteMalformed(c, err) },
 	})

@@ -2,6 +2,7 @@
 package jobs
 
 import (
+	"cmp"
 	"context"
 	"encoding/json"
 	"fmt"
@@ -11,6 +12,7 @@ import (
 
 	"github.com/hibiken/asynq"
 	"github.com/redis/go-redis/v9"
+	"github.com/samber/lo"
 
 	"sila/server/internal/outbox"
 	"sila/server/internal/postgres"
@@ -19,6 +21,7 @@ import (
 const (
 	pollInterval   = 100 * time.Millisecond
 	claimBatchSize = 200
+	defaultQueue   = "default"
 )
 
 // PeriodicJob runs at start-up and then at each Interval on every worker replica, so it must be
@@ -31,23 +34,29 @@ type PeriodicJob struct {
 
 // Worker is the `sila worker` process.
 type Worker struct {
-	Redis        *redis.Client
-	Dispatcher   *outbox.Dispatcher
+	Redis      *redis.Client
+	Dispatcher *outbox.Dispatcher
+	// QueuesByKind moves outbox kinds off the default queue. Each queue runs Concurrency tasks of its
+	// own, so an outside system that hangs delays only its queue.
+	QueuesByKind map[string]string
 	Concurrency  int
 	PeriodicJobs []PeriodicJob
 }
 
 // Run works until ctx is cancelled, and then waits for the running tasks.
 func (w *Worker) Run(ctx context.Context) error {
-	server := asynq.NewServerFromRedisClient(w.Redis, asynq.Config{
-		Concurrency:       w.Concurrency,
-		TaskCheckInterval: pollInterval,
-		LogLevel:          asynq.ErrorLevel,
-	})
-	if err := server.Start(asynq.HandlerFunc(w.processTask)); err != nil {
-		return fmt.Errorf("start asynq server: %w", err)
+	for _, queue := range append(lo.UniqValues(w.QueuesByKind), defaultQueue) {
+		server := asynq.NewServerFromRedisClient(w.Redis, asynq.Config{
+			Queues:            map[string]int{queue: 1},
+			Concurrency:       w.Concurrency,
+			TaskCheckInterval: pollInterval,
+			LogLevel:          asynq.ErrorLevel,
+		})
+		if err := server.Start(asynq.HandlerFunc(w.processTask)); err != nil {
+			return fmt.Errorf("start asynq server for queue %q: %w", queue, err)
+		}
+		defer server.Shutdown()
 	}
-	defer server.Shutdown()
 
 	relay := PeriodicJob{Name: "relay_outbox", Interval: pollInterval, Run: w.relayMessages}
 	var group sync.WaitGroup
@@ -71,7 +80,8 @@ func (w *Worker) relayMessages(ctx context.Context) error {
 		if err != nil {
 			return fmt.Errorf("encode outbox message %d: %w", message.ID, err)
 		}
-		task := asynq.NewTask(message.Kind, payload, asynq.MaxRetry(0), asynq.Deadline(deadline))
+		queue := cmp.Or(w.QueuesByKind[message.Kind], defaultQueue)
+		task := asynq.NewTask(message.Kind, payload, asynq.Queue(queue), asynq.MaxRetry(0), asynq.Deadline(deadline))
 		if _, err := client.EnqueueContext(ctx, task); err != nil {
 			return fmt.Errorf("enqueue outbox message %d: %w", message.ID, err)
 		}

@@ -58,7 +58,7 @@ func NewRouter(h *Handlers) (http.Handler, error) {
 		HandlerErrorFunc:         httpserver.WriteProblem,
 		ResponseErrorHandlerFunc: httpserver.WriteProblem,
 	})
-	RegisterHandlersWithOptions(engine.Group("", h.authenticateKey, contract.ValidateRequest), server, GinServerOptions{
+	RegisterHandlersWithOptions(engine.Group("", h.authenticateKey, httpserver.RefuseNULBytes, contract.ValidateRequest), server, GinServerOptions{
 		ErrorHandler: func(c *gin.Context, err error, _ int) { httpserver.WriteMalformed(c, err) },
 	})
 	return engine, nil

@@ -1,15 +1,16 @@
 -- name: LockPaymentSubscriptions :many
 -- Locks the subscription of the user's line and the current holder of a number, in id order.
+-- The ids are an array: with IN, PostgreSQL's recheck after a lock wait can drop the second row.
 SELECT sqlc.embed(s), l.id AS line_id
 FROM subscriptions s
 LEFT JOIN lines l ON l.subscription_id = s.id AND l.user_id = @user_id
-WHERE s.id IN (
+WHERE s.id = ANY(ARRAY(
     SELECT own.subscription_id FROM lines own
     WHERE own.id = sqlc.narg(line_id) AND own.user_id = @user_id
     UNION ALL
     SELECT target.id FROM subscriptions target
     WHERE target.msisdn = @target_msisdn AND target.status <> 'terminated'
-)
+))
 ORDER BY s.id
 FOR NO KEY UPDATE OF s;
 
