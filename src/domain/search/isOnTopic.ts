@@ -8,6 +8,7 @@ const UNKNOWN_WORD_EVIDENCE = -0.3;
 const WEAK_WORD_WEIGHT = 0.35;
 const LONE_WEAK_WORD_WEIGHT = 0.76;
 const GUESSED_SYNONYM_WEIGHT = 0.83;
+const SYNONYM_IN_PHRASE_WEIGHT = 0.78;
 
 /**
  * Tells whether the query is about the best result, whose matched terms are `bestMatch`. The more
@@ -40,7 +41,9 @@ function getEvidenceWeight({ lexeme, confidence }: Candidate, wordCount: number)
   if (isQualifier || lexeme.source === 'body') {
     return wordCount > 1 ? WEAK_WORD_WEIGHT : LONE_WEAK_WORD_WEIGHT;
   }
-  // With thousands of synonyms, an unrelated word often resembles one of them.
-  const isGuessedSynonym = lexeme.source === 'vocabulary' && confidence < CERTAIN_CONFIDENCE;
-  return isGuessedSynonym ? GUESSED_SYNONYM_WEIGHT : 1;
+  if (lexeme.source === 'title') return 1;
+  // With thousands of synonyms, an unrelated word often is one of them or resembles one. So one
+  // synonym does not outweigh one unknown word, as in "furniture sale".
+  if (wordCount > 1) return SYNONYM_IN_PHRASE_WEIGHT;
+  return confidence < CERTAIN_CONFIDENCE ? GUESSED_SYNONYM_WEIGHT : 1;
 }
