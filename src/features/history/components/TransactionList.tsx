@@ -1,5 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
+import { FlatList } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Banner } from '@/components/Banner';
@@ -43,13 +43,13 @@ export function TransactionList({ filter, header, emptyState }: TransactionListP
   const requestNextPage = useNextPageRequest(query);
 
   return (
-    <FlashList
+    <FlatList
       // Another filter starts at the top.
       key={JSON.stringify(filter)}
       {...refreshProps}
       data={buildMonthRows(data?.pages.flatMap(page => page.items) ?? [])}
       keyExtractor={row => row.key}
-      getItemType={row => row.kind}
+      windowSize={5}
       renderItem={({ item: row }) =>
         row.kind === 'heading' ? (
           <MonthHeading
@@ -67,7 +67,6 @@ export function TransactionList({ filter, header, emptyState }: TransactionListP
       }
       onEndReached={requestNextPage}
       onEndReachedThreshold={1}
-      maintainVisibleContentPosition={{ disabled: true }}
       scrollEnabled={!query.isPending}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"

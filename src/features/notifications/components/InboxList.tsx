@@ -1,6 +1,6 @@
-import { FlashList } from '@shopify/flash-list';
 import { router } from 'expo-router';
 import Bell from 'lucide-react-native/icons/bell';
+import { FlatList } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button } from '@/components/Button';
@@ -24,7 +24,7 @@ export function InboxList({ query }: { query: ReturnType<typeof useInboxQuery> }
   const refreshProps = usePullToRefresh(query.refetch);
   const loadNextPage = () => query.fetchNextPage({ cancelRefetch: false });
   return (
-    <FlashList
+    <FlatList
       {...refreshProps}
       data={addDayHeadings(query.data?.pages.flatMap(page => page.items) ?? [])}
       keyExtractor={row => row.notification.id}
@@ -34,8 +34,8 @@ export function InboxList({ query }: { query: ReturnType<typeof useInboxQuery> }
           <NotificationCard notification={notification} />
         </Column>
       )}
-      onEndReached={loadNextPage}
-      maintainVisibleContentPosition={{ disabled: true }}
+      // FlatList repeats this call when its height changes, as it does when an error appears.
+      onEndReached={query.hasNextPage && !query.isError ? loadNextPage : undefined}
       contentContainerStyle={{ paddingHorizontal: SCREEN_PADDING, paddingBottom }}
       ListHeaderComponent={
         <Column gap={CARD_GAP} style={{ paddingBottom: CARD_GAP }}>
