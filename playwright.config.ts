@@ -30,6 +30,12 @@ export default defineConfig({
     { name: 'accessibility', testMatch: '*.screens.ts', use: { locale: 'en-US' } },
     { name: 'screenshots-en', testMatch: '*.screens.ts', use: { locale: 'en-US' } },
     { name: 'screenshots-ar', testMatch: '*.screens.ts', use: { locale: 'ar-JO' } },
+    {
+      name: 'benchmark',
+      testMatch: '*.bench.ts',
+      workers: 1,
+      use: { locale: 'en-US', contextOptions: { reducedMotion: 'no-preference' } },
+    },
   ],
   webServer: {
     command: `go -C server run ./dev -reset -port=${API_PORT} -database=sila_e2e_${API_PORT} -preview-directory=../dev/preview/dist`,

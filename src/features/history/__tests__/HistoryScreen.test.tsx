@@ -19,6 +19,11 @@ async function selectRadio(name) {
   await advanceTime();
 }
 
+async function scrollToEnd() {
+  fireEvent(screen.getByRole('heading', { name: 'January 2027' }), 'endReached');
+  await advanceTime();
+}
+
 function createServerWithTwoPages() {
   const server = createHistoryServer();
   server.setResponse('get', '/v1/transactions', (_, { params }) =>
@@ -74,7 +79,7 @@ it('mounts a bounded number of 10,000 rows', async () => {
 it('loads the next page at the end of the list', async () => {
   await renderHistory(createServerWithTwoPages());
 
-  await advanceTime();
+  await scrollToEnd();
 
   expect(screen.getByText('Refund')).toBeOnTheScreen();
 });
@@ -87,6 +92,7 @@ it('stops requesting a page that fails, and says so', async () => {
   });
   await renderHistory(server);
 
+  await scrollToEnd();
   for (let second = 0; second < 5; second++) await advanceTime(1000);
 
   expect(screen.getByText("Older transactions didn't load.")).toBeVisible();
@@ -96,6 +102,7 @@ it('stops requesting a page that fails, and says so', async () => {
 it('keeps only the first page on the phone', async () => {
   await renderHistory(createServerWithTwoPages());
 
+  await scrollToEnd();
   await advanceTime(3000);
 
   const cache = await AsyncStorage.getItem('user:user-1:queries');
