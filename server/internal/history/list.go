@@ -20,9 +20,8 @@ func (s *Service) ListEntries(ctx context.Context, userID uuid.UUID, filter Filt
 	if err != nil {
 		return paging.Page[Entry]{}, err
 	}
-	// An index scan starts at the cursor, so without this it would skip over every later row.
-	if filter.ToDate != nil && request.Before.CreatedAt.After(calendar.EndOfDay(*filter.ToDate)) {
-		request.Before = paging.Cursor{CreatedAt: calendar.EndOfDay(*filter.ToDate)}
+	if filter.ToDate != nil {
+		request.ClampCursor(calendar.EndOfDay(*filter.ToDate))
 	}
 	entries, err := s.listEntriesBefore(ctx, selected, request.Before, request.Limit+1)
 	return paging.NewPage(request, entries, getCursor), err

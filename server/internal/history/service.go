@@ -7,7 +7,6 @@ import (
 	"time"
 
 	"github.com/google/uuid"
-	"github.com/samber/lo"
 
 	"sila/server/internal/postgres"
 	"sila/server/internal/problem"
@@ -60,15 +59,4 @@ func (s *Service) GetEntryByIdempotencyKey(ctx context.Context, userID, key uuid
 		return Entry{}, fmt.Errorf("get transaction by idempotency key %s: %w", key, err)
 	}
 	return s.GetEntry(ctx, userID, transaction.ID)
-}
-
-// ListRecentEntries returns the five newest transactions across the user's lines.
-func (s *Service) ListRecentEntries(ctx context.Context, userID uuid.UUID) ([]Entry, error) {
-	rows, err := s.DB.ListRecentHistoryEntries(ctx, userID)
-	if err != nil {
-		return nil, fmt.Errorf("list recent transactions of user %s: %w", userID, err)
-	}
-	return lo.Map(rows, func(row postgres.ListRecentHistoryEntriesRow, _ int) Entry {
-		return NewEntry(row.Transaction, userID, row.LineID)
-	}), nil
 }

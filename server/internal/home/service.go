@@ -4,8 +4,10 @@ package home
 import (
 	"context"
 	"fmt"
+	"time"
 
 	"github.com/google/uuid"
+	"github.com/samber/lo"
 
 	"sila/server/internal/history"
 	"sila/server/internal/line"
@@ -14,9 +16,8 @@ import (
 
 // Service implements the Home query.
 type Service struct {
-	DB      *postgres.Database
-	Lines   *line.Service
-	History *history.Service
+	DB  *postgres.Database
+	Now func() time.Time
 }
 
 // Summary is the content of Home.
@@ -30,17 +31,23 @@ type Summary struct {
 
 // GetSummary returns the user's Home.
 func (s *Service) GetSummary(ctx context.Context, userID uuid.UUID) (Summary, error) {
-	account, err := s.DB.GetHomeAccountSummary(ctx, userID)
+	now := s.Now()
+	rows, err := s.DB.ReadHomeRows(ctx, line.NewRowsParams(userID, now))
 	if err != nil {
-		return Summary{}, fmt.Errorf("get account summary of user %s: %w", userID, err)
+		return Summary{}, fmt.Errorf("read Home of user %s: %w", userID, err)
 	}
-	summary := Summary{UnreadNotificationCount: int(account.UnreadCount), ShortcutActionKeys: account.ShortcutActionKeys}
-	if summary.Lines, err = s.Lines.ListSummaries(ctx, userID); err != nil {
-		return Summary{}, err
+	summary := Summary{
+		Lines:                   line.BuildSummaries(rows.LineRows, now),
+		UnreadNotificationCount: int(rows.Account.UnreadCount),
+		ShortcutActionKeys:      rows.Account.ShortcutActionKeys,
 	}
+	lineIDsBySubscription := map[uuid.UUID]*uuid.UUID{}
 	for _, lineSummary := range summary.Lines {
 		summary.TotalDueFils += lineSummary.AmountDueFils
+		lineIDsBySubscription[lineSummary.Subscription.ID] = new(lineSummary.Line.ID)
 	}
-	summary.RecentEntries, err = s.History.ListRecentEntries(ctx, userID)
-	return summary, err
+	summary.RecentEntries = lo.Map(rows.RecentTransactions, func(transaction postgres.Transaction, _ int) history.Entry {
+		return history.NewEntry(transaction, userID, lineIDsBySubscription[transaction.SubscriptionID])
+	})
+	return summary, nil
 }

@@ -64,27 +64,19 @@ func GetStatus(subscription postgres.Subscription, now time.Time) Status {
 	}
 }
 
-// ListSummaries returns the user's lines in the order in which they were linked.
-func (s *Service) ListSummaries(ctx context.Context, userID uuid.UUID) ([]Summary, error) {
-	now := s.Now()
+// NewRowsParams selects the rows that BuildSummaries needs.
+func NewRowsParams(userID uuid.UUID, now time.Time) postgres.LineRowsParams {
 	today := calendar.ToDate(now)
-	rows, err := s.DB.ListLines(ctx, today.AddDate(0, 0, -usageRateDays), today, userID)
-	if err != nil {
-		return nil, fmt.Errorf("list lines of user %s: %w", userID, err)
-	}
-	subscriptionIDs := lo.Map(rows, func(row postgres.ListLinesRow, _ int) uuid.UUID { return row.Subscription.ID })
-	bundles, err := s.DB.ListUnexpiredBundles(ctx, subscriptionIDs, now)
-	if err != nil {
-		return nil, fmt.Errorf("list bundles of user %s: %w", userID, err)
-	}
-	invoices, err := s.DB.ListOpenInvoices(ctx, subscriptionIDs)
-	if err != nil {
-		return nil, fmt.Errorf("list open invoices of user %s: %w", userID, err)
-	}
-	bundlesBySubscription := lo.GroupBy(bundles, func(bundle postgres.Bundle) uuid.UUID { return bundle.SubscriptionID })
-	invoicesBySubscription := lo.GroupBy(invoices, func(invoice postgres.Invoice) uuid.UUID { return invoice.SubscriptionID })
+	return postgres.LineRowsParams{UserID: userID, UsageStartDate: today.AddDate(0, 0, -usageRateDays), Today: today, Now: now}
+}
 
-	return lo.Map(rows, func(row postgres.ListLinesRow, _ int) Summary {
+// BuildSummaries returns a user's lines in the order in which they were linked.
+func BuildSummaries(rows postgres.LineRows, now time.Time) []Summary {
+	today := calendar.ToDate(now)
+	bundlesBySubscription := lo.GroupBy(rows.Bundles, func(bundle postgres.ListLineBundlesRow) uuid.UUID { return bundle.SubscriptionID })
+	invoicesBySubscription := lo.GroupBy(rows.OpenInvoices, func(invoice postgres.Invoice) uuid.UUID { return invoice.SubscriptionID })
+
+	return lo.Map(rows.Lines, func(row postgres.LineRow, _ int) Summary {
 		summary := Summary{
 			Line:            row.Line,
 			Subscription:    row.Subscription,
@@ -98,16 +90,17 @@ func (s *Service) ListSummaries(ctx context.Context, userID uuid.UUID) ([]Summar
 			summary.addOpenInvoice(invoice, today)
 		}
 		return summary
-	}), nil
+	})
 }
 
 // GetSummary returns one of the user's lines.
 func (s *Service) GetSummary(ctx context.Context, userID, lineID uuid.UUID) (Summary, error) {
-	summaries, err := s.ListSummaries(ctx, userID)
+	now := s.Now()
+	rows, err := s.DB.ReadLineRows(ctx, NewRowsParams(userID, now))
 	if err != nil {
-		return Summary{}, err
+		return Summary{}, fmt.Errorf("read lines of user %s: %w", userID, err)
 	}
-	summary, isFound := lo.Find(summaries, func(summary Summary) bool { return summary.Line.ID == lineID })
+	summary, isFound := lo.Find(BuildSummaries(rows, now), func(summary Summary) bool { return summary.Line.ID == lineID })
 	if !isFound {
 		return Summary{}, problem.ErrNotFound
 	}
@@ -124,7 +117,7 @@ func (summary *Summary) addOpenInvoice(invoice postgres.Invoice, today time.Time
 }
 
 // sumBundles expects bundles in order of expiry.
-func sumBundles(bundles []postgres.Bundle) []UnitBalance {
+func sumBundles(bundles []postgres.ListLineBundlesRow) []UnitBalance {
 	return lo.Map(UnitKinds, func(kind postgres.UnitKind, _ int) UnitBalance {
 		balance := UnitBalance{Kind: kind}
 		for _, bundle := range bundles {

@@ -4,11 +4,9 @@ FROM transactions t
 LEFT JOIN lines l ON l.subscription_id = t.subscription_id AND l.user_id = @user_id
 WHERE t.id = @id AND (t.user_id = @user_id OR l.id IS NOT NULL);
 
--- name: ListRecentHistoryEntries :many
+-- name: ListRecentTransactions :many
 -- Merges one short index scan per linked subscription with one for the user's own payments.
-SELECT sqlc.embed(t), l.id AS line_id
-FROM transactions t
-LEFT JOIN lines l ON l.subscription_id = t.subscription_id AND l.user_id = @user_id
+SELECT t.* FROM transactions t
 WHERE t.id = ANY(ARRAY(
     SELECT candidates.id FROM (
         SELECT recent.id, recent.created_at FROM lines own, LATERAL (

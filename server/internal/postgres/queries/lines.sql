@@ -12,6 +12,16 @@ JOIN plans p ON p.code = s.plan_code
 WHERE l.user_id = @user_id
 ORDER BY l.created_at, l.id;
 
+-- name: ListLineBundles :many
+SELECT b.subscription_id, b.kind, b.unlimited, b.total, b.remaining, b.expires_at
+FROM lines l JOIN bundles b ON b.subscription_id = l.subscription_id
+WHERE l.user_id = @user_id AND b.expires_at > @now
+ORDER BY b.expires_at;
+
+-- name: ListLineOpenInvoices :many
+SELECT i.* FROM lines l JOIN invoices i ON i.subscription_id = l.subscription_id
+WHERE l.user_id = $1 AND i.paid_fils < i.amount_fils;
+
 -- name: ListUnexpiredBundles :many
 SELECT * FROM bundles
 WHERE subscription_id = ANY(@subscription_ids::uuid[]) AND expires_at > @now
