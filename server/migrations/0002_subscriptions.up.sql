@@ -86,5 +86,6 @@ CREATE TABLE daily_usage_totals (
     kind unit_kind NOT NULL,
     usage_date date NOT NULL,
     quantity bigint NOT NULL,
-    PRIMARY KEY (subscription_id, kind, usage_date)
+    -- Home sums a week from the index alone. Each day is on a different page of the table.
+    PRIMARY KEY (subscription_id, kind, usage_date) INCLUDE (quantity)
 );

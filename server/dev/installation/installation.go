@@ -33,13 +33,18 @@ type Installation struct {
 	binaryPath string
 }
 
-// Create builds the binary, creates an empty database whose name starts with databasePrefix, and
-// starts Redis and the simulators.
+// Create opens an installation on an empty database whose name starts with databasePrefix.
 func Create(t testing.TB, databasePrefix string) *Installation {
+	t.Helper()
+	return Open(t, CreateEmptyDatabase(t, databasePrefix+secret.GenerateDigits(12)))
+}
+
+// Open builds the binary, and starts Redis and the simulators. The database outlives the test.
+func Open(t testing.TB, databaseURL string) *Installation {
 	t.Helper()
 	sila := &Installation{
 		Redis:       startRedis(t),
-		DatabaseURL: createEmptyDatabase(t, databasePrefix+secret.GenerateDigits(12)),
+		DatabaseURL: databaseURL,
 		t:           t,
 		binaryPath:  filepath.Join(t.TempDir(), "sila"),
 	}
@@ -57,7 +62,8 @@ func Create(t testing.TB, databasePrefix string) *Installation {
 	return sila
 }
 
-func createEmptyDatabase(t testing.TB, databaseName string) string {
+// CreateEmptyDatabase returns the URL of a new database that is dropped when the test ends.
+func CreateEmptyDatabase(t testing.TB, databaseName string) string {
 	ctx := context.WithoutCancel(t.Context()) // The clean-up outlives t.Context.
 	server, err := environment.ConnectToServer(ctx)
 	require.NoError(t, err)

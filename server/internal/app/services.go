@@ -68,7 +68,7 @@ func (a *App) buildServices() {
 		Objects:       objectstore.NewClient(settings.ObjectStore),
 	}
 	a.History = &history.Service{DB: a.DB, Now: a.Now}
-	a.Home = &home.Service{DB: a.DB, Lines: a.Lines, History: a.History}
+	a.Home = &home.Service{DB: a.DB, Now: a.Now}
 	a.Shortcuts = &shortcut.Service{DB: a.DB, Now: a.Now, Events: publisher, History: a.History}
 
 	a.Payments.Handlers = map[payment.IntentType]payment.SettlementHandler{

@@ -12,6 +12,7 @@ import (
 
 	"sila/server/api"
 	"sila/server/internal/events"
+	"sila/server/internal/postgres"
 )
 
 const (
@@ -34,27 +35,33 @@ func (h *Handlers) streamEvents(c *gin.Context) {
 	if err != nil {
 		return // Upgrade has written the error response.
 	}
-	defer socket.Close()
-	if err := h.serveSocket(c.Request.Context(), socket); err != nil {
-		slog.DebugContext(c, "WebSocket closed", "error", err)
+	token, session, err := h.authenticateSocket(c.Request.Context(), socket)
+	if err != nil {
+		slog.DebugContext(c, "WebSocket refused", "error", err)
+		socket.Close()
+		return
 	}
+	// Returning frees the request's buffers and grown stack, which would double a socket's memory.
+	go h.serveSocket(socket, token, session)
 }
 
-func (h *Handlers) serveSocket(ctx context.Context, socket *websocket.Conn) error {
+func (h *Handlers) authenticateSocket(ctx context.Context, socket *websocket.Conn) (token string, session postgres.Session, err error) {
 	var credentials struct {
 		Token string `json:"token"`
 	}
 	socket.SetReadLimit(maxSocketReadBytes)
 	_ = socket.SetReadDeadline(time.Now().Add(socketTimeout))
 	if err := socket.ReadJSON(&credentials); err != nil {
-		return err
+		return "", session, err
 	}
-	session, err := h.Accounts.AuthenticateToken(ctx, credentials.Token)
-	if err != nil {
-		return err
-	}
+	session, err = h.Accounts.AuthenticateToken(ctx, credentials.Token)
+	return credentials.Token, session, err
+}
 
-	ctx, disconnect := context.WithCancel(ctx)
+// serveSocket runs until the connection breaks, the session ends or the hub closes.
+func (h *Handlers) serveSocket(socket *websocket.Conn, token string, session postgres.Session) {
+	defer socket.Close()
+	ctx, disconnect := context.WithCancel(context.Background())
 	defer disconnect()
 	changes := h.Hub.Subscribe(ctx, session.UserID, session.ID, disconnect)
 	go func() {
@@ -63,20 +70,20 @@ func (h *Handlers) serveSocket(ctx context.Context, socket *websocket.Conn) erro
 	}()
 
 	pings, sessionChecks := time.Tick(socketPingInterval), time.Tick(sessionCheckInterval)
-	err = writeEvent(socket, nil)
+	err := writeEvent(socket, nil)
 	for err == nil {
 		select {
 		case <-ctx.Done():
-			return nil
+			return
 		case topics := <-changes:
 			err = writeEvent(socket, topics)
 		case <-pings:
 			err = socket.WriteControl(websocket.PingMessage, nil, time.Now().Add(socketTimeout))
 		case <-sessionChecks:
-			_, err = h.Accounts.AuthenticateToken(ctx, credentials.Token)
+			_, err = h.Accounts.AuthenticateToken(ctx, token)
 		}
 	}
-	return err
+	slog.DebugContext(ctx, "WebSocket closed", "error", err)
 }
 
 func readUntilClosed(socket *websocket.Conn) {

@@ -53,7 +53,13 @@ func (j *Journal) PostEntries(ctx context.Context, entries ...Entry) error {
 	if sumFils := lo.SumBy(entries, func(entry Entry) int64 { return entry.AmountFils }); sumFils != 0 {
 		return fmt.Errorf("entries of transaction %s sum to %d fils, expected 0", j.Transaction.ID, sumFils)
 	}
-	params := postgres.InsertLedgerEntriesParams{TransactionID: j.Transaction.ID, SubscriptionID: j.Subscription.ID}
+	params := postgres.PostLedgerEntriesParams{
+		TransactionID:     j.Transaction.ID,
+		SubscriptionID:    j.Subscription.ID,
+		BalanceChangeFils: sumAccount(entries, postgres.LedgerAccountBalance),
+		DebtChangeFils:    -sumAccount(entries, postgres.LedgerAccountDebt),
+		DebtDueDate:       GetDebtDueDate(j.Now),
+	}
 	for _, entry := range entries {
 		params.Accounts = append(params.Accounts, string(entry.Account))
 		params.InvoiceIds = append(params.InvoiceIds, entry.InvoiceID)
@@ -64,17 +70,9 @@ func (j *Journal) PostEntries(ctx context.Context, entries ...Entry) error {
 			}
 		}
 	}
-	if err := j.Tx.InsertLedgerEntries(ctx, params); err != nil {
-		return fmt.Errorf("insert entries of transaction %s: %w", j.Transaction.ID, err)
-	}
-	subscription, err := j.Tx.AdjustSubscriptionAmounts(ctx, postgres.AdjustSubscriptionAmountsParams{
-		ID:                j.Subscription.ID,
-		BalanceChangeFils: sumAccount(entries, postgres.LedgerAccountBalance),
-		DebtChangeFils:    -sumAccount(entries, postgres.LedgerAccountDebt),
-		DebtDueDate:       GetDebtDueDate(j.Now),
-	})
+	subscription, err := j.Tx.PostLedgerEntries(ctx, params)
 	if err != nil {
-		return fmt.Errorf("adjust subscription %s: %w", j.Subscription.ID, err)
+		return fmt.Errorf("post entries of transaction %s to subscription %s: %w", j.Transaction.ID, j.Subscription.ID, err)
 	}
 	j.Subscription = subscription
 	if !subscription.LineType.IsBilled() {

@@ -7,7 +7,6 @@ import (
 	"time"
 
 	"github.com/google/uuid"
-	"github.com/samber/lo"
 
 	"sila/server/internal/events"
 	"sila/server/internal/i18n"
@@ -33,8 +32,6 @@ type Draft struct {
 	SubscriptionID uuid.UUID
 	Params         i18n.Params
 	Link           string
-	// ActorID is the user who caused the notification, if any. NotifyLinkedUser skips that user.
-	ActorID *uuid.UUID
 }
 
 func (draft Draft) renderTexts() (title, body i18n.Text) {
@@ -74,8 +71,8 @@ func (s *Service) NotifyUser(ctx context.Context, tx *postgres.Tx, userID uuid.U
 
 // NotifyLinkedUser notifies the user who has linked draft.SubscriptionID, if there is one.
 func (s *Service) NotifyLinkedUser(ctx context.Context, tx *postgres.Tx, draft Draft) error {
-	userID, isLinked, err := findLinkedUser(ctx, tx, draft.SubscriptionID)
-	if err != nil || !isLinked || userID == lo.FromPtr(draft.ActorID) {
+	userID, isLinked, err := FindLinkedUser(ctx, tx, draft.SubscriptionID)
+	if err != nil || !isLinked {
 		return err
 	}
 	return s.NotifyUser(ctx, tx, userID, draft)
@@ -84,14 +81,15 @@ func (s *Service) NotifyLinkedUser(ctx context.Context, tx *postgres.Tx, draft D
 // PublishToLinkedUser sends a live event, without an inbox entry, to the user who has linked the
 // subscription, if there is one.
 func (s *Service) PublishToLinkedUser(ctx context.Context, tx *postgres.Tx, subscriptionID uuid.UUID, topics ...events.Topic) error {
-	userID, isLinked, err := findLinkedUser(ctx, tx, subscriptionID)
+	userID, isLinked, err := FindLinkedUser(ctx, tx, subscriptionID)
 	if isLinked {
 		s.Events.PublishChange(tx, userID, topics...)
 	}
 	return err
 }
 
-func findLinkedUser(ctx context.Context, tx *postgres.Tx, subscriptionID uuid.UUID) (userID uuid.UUID, isLinked bool, err error) {
+// FindLinkedUser returns the user who has linked the subscription.
+func FindLinkedUser(ctx context.Context, tx *postgres.Tx, subscriptionID uuid.UUID) (userID uuid.UUID, isLinked bool, err error) {
 	line, err := tx.GetLineBySubscription(ctx, subscriptionID)
 	if postgres.IsNoRows(err) {
 		return uuid.Nil, false, nil

@@ -26,6 +26,14 @@ type Request struct {
 	Limit  int32
 }
 
+// ClampCursor excludes the rows from endTime on. An index scan starts at the cursor, so with only a
+// separate condition on the time it would skip over every later row.
+func (request *Request) ClampCursor(endTime time.Time) {
+	if request.Before.CreatedAt.After(endTime) {
+		request.Before = Cursor{CreatedAt: endTime}
+	}
+}
+
 // Page is one page of a list.
 type Page[Item any] struct {
 	Items      []Item

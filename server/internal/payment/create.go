@@ -89,7 +89,6 @@ func (s *Service) collectPayment(ctx context.Context, journal *ledger.Journal, i
 	if intent.Method == postgres.PaymentMethodCard {
 		return SettleCardPaymentJob.Enqueue(ctx, journal.Tx, journal.Transaction.ID, journal.Now.Add(firstSettlementRetryDelay))
 	}
-	journal.Transaction.FundedAt = &journal.Now
 	if err := s.Handlers[intent.Type].SettleTransaction(ctx, journal); err != nil {
 		return err
 	}
@@ -118,6 +117,10 @@ func buildTransactionParams(request Request, requestHash []byte, quoted QuotedIn
 		ServiceAction:        quote.ServiceAction,
 		SaveCard:             request.Intent.SaveCard && quoted.SavedCard == nil,
 		CreatedAt:            quoted.Now,
+	}
+	if request.Intent.Method != postgres.PaymentMethodCard {
+		// funded_at is indexed, so setting it in the later update would write every index again.
+		params.FundedAt = &quoted.Now
 	}
 	if quote.Label != nil {
 		params.LabelEn, params.LabelAr = &quote.Label.En, &quote.Label.Ar

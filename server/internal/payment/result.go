@@ -3,6 +3,8 @@ package payment
 import (
 	"context"
 
+	"github.com/samber/lo"
+
 	"sila/server/internal/events"
 	"sila/server/internal/i18n"
 	"sila/server/internal/ledger"
@@ -13,22 +15,30 @@ import (
 
 // SaveTransaction stores a new or changed transaction and tells its payer and its linked user.
 func (s *Service) SaveTransaction(ctx context.Context, journal *ledger.Journal) error {
+	transaction := journal.Transaction
+	linkedUserID, isLinked, err := notification.FindLinkedUser(ctx, journal.Tx, transaction.SubscriptionID)
+	if err != nil {
+		return err
+	}
+	isOwnLine := isLinked && linkedUserID == lo.FromPtr(transaction.UserID)
 	if journal.IsSettling {
-		metrics.CountSettlement(journal.Tx, journal.Transaction)
-		if err := s.announceSettlement(ctx, journal); err != nil {
+		metrics.CountSettlement(journal.Tx, transaction)
+		if err := s.announceSettlement(ctx, journal, isOwnLine); err != nil {
 			return err
 		}
 	}
 	if err := journal.Save(ctx); err != nil {
 		return err
 	}
-	transaction := journal.Transaction
-	err := s.Notifications.PublishToLinkedUser(ctx, journal.Tx, transaction.SubscriptionID,
-		events.Lines, events.Transactions, events.Invoices)
-	if err != nil || transaction.UserID == nil {
-		return err
+	if isLinked {
+		s.Events.PublishChange(journal.Tx, linkedUserID, events.Lines, events.Transactions, events.Invoices)
 	}
-	s.Events.PublishChange(journal.Tx, *transaction.UserID, events.Transactions)
+	if transaction.UserID == nil {
+		return nil
+	}
+	if !isOwnLine {
+		s.Events.PublishChange(journal.Tx, *transaction.UserID, events.Transactions)
+	}
 
 	// Only a card payment can get its result after the payer has left the screen.
 	if transaction.Method != postgres.PaymentMethodCard || transaction.Status == postgres.TransactionStatusPending {

@@ -17,9 +17,11 @@ var linkedUserNotificationNames = map[postgres.TransactionType]string{
 }
 
 // announceSettlement runs once per transaction, when it gets its final status.
-func (s *Service) announceSettlement(ctx context.Context, journal *ledger.Journal) error {
-	if err := s.notifyLinkedUser(ctx, journal); err != nil {
-		return err
+func (s *Service) announceSettlement(ctx context.Context, journal *ledger.Journal, isOwnLine bool) error {
+	if !isOwnLine {
+		if err := s.notifyLinkedUser(ctx, journal); err != nil {
+			return err
+		}
 	}
 	return s.emailLateResult(ctx, journal)
 }
@@ -33,7 +35,7 @@ func (s *Service) notifyLinkedUser(ctx context.Context, journal *ledger.Journal)
 		return nil
 	}
 	draft := buildResultNotification(transaction)
-	draft.Name, draft.ActorID = name, transaction.UserID
+	draft.Name = name
 	return s.Notifications.NotifyLinkedUser(ctx, journal.Tx, draft)
 }
 

@@ -27,6 +27,7 @@ func Connect(ctx context.Context, databaseURL string, maxConnections int32) (*Da
 		return nil, fmt.Errorf("parse DATABASE_URL: %w", err)
 	}
 	poolConfig.MaxConns = maxConnections
+	poolConfig.AfterConnect = registerUUIDCodec
 	pool, err := pgxpool.NewWithConfig(ctx, poolConfig)
 	if err != nil {
 		return nil, fmt.Errorf("create connection pool: %w", err)

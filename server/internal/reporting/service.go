@@ -60,6 +60,7 @@ func (s *Service) GetSettlementReport(ctx context.Context, date time.Time, reque
 	if err != nil {
 		return SettlementReport{}, fmt.Errorf("sum settlement items of %s: %w", date.Format(time.DateOnly), err)
 	}
+	request.ClampCursor(endTime)
 	items, err := s.DB.ListSettlementItems(ctx, postgres.ListSettlementItemsParams{
 		StartTime:  startTime,
 		EndTime:    endTime,

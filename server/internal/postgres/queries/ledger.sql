@@ -1,20 +1,20 @@
--- name: InsertLedgerEntries :exec
-INSERT INTO ledger_entries (transaction_id, subscription_id, account, invoice_id, amount_fils)
-SELECT
-    @transaction_id, @subscription_id,
-    unnest(@accounts::text[])::ledger_account,
-    nullif(unnest(@invoice_ids::uuid[]), '00000000-0000-0000-0000-000000000000'),
-    unnest(@amounts_fils::bigint[]);
-
--- name: AdjustSubscriptionAmounts :one
+-- name: PostLedgerEntries :one
+WITH entries AS (
+    INSERT INTO ledger_entries (transaction_id, subscription_id, account, invoice_id, amount_fils)
+    SELECT
+        @transaction_id, @subscription_id,
+        unnest(@accounts::text[])::ledger_account,
+        nullif(unnest(@invoice_ids::uuid[]), '00000000-0000-0000-0000-000000000000'),
+        unnest(@amounts_fils::bigint[])
+)
 UPDATE subscriptions SET
     balance_fils = balance_fils + @balance_change_fils,
     debt_fils = debt_fils + @debt_change_fils,
     debt_due_date = CASE
         WHEN debt_fils + @debt_change_fils > 0 THEN coalesce(debt_due_date, @debt_due_date::date)
     END
-WHERE id = @id
-RETURNING *;
+WHERE subscriptions.id = @subscription_id
+RETURNING subscriptions.*;
 
 -- name: AdjustInvoicePaidAmount :exec
 UPDATE invoices SET
