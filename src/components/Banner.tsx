@@ -5,6 +5,7 @@ import Info from 'lucide-react-native/icons/info';
 import { describeError } from '@/data/api/errors';
 import type { Tone } from '@/design-system/colors';
 import { Row } from '@/design-system/layout';
+import { useHasLargeText } from '@/design-system/useHasLargeText';
 import { RADII } from '@/design-system/metrics';
 import { useColors } from '@/design-system/useColors';
 import { Icon } from './Icon';
@@ -23,9 +24,12 @@ interface BannerProps {
 
 export function Banner({ tone, message, title, icon, action }: BannerProps) {
   const backgroundColor = useColors()[`${tone}Container`];
+  const hasLargeText = useHasLargeText();
   useAnnouncement(tone === 'error' ? message : undefined);
   return (
     <Row
+      wrap={hasLargeText}
+      justify="flex-end"
       gap={10}
       style={{
         paddingHorizontal: 14,
@@ -39,7 +43,7 @@ export function Banner({ tone, message, title, icon, action }: BannerProps) {
         role={tone === 'error' ? 'alert' : undefined}
         variant="footnote"
         color={tone}
-        style={{ flex: 1 }}
+        style={{ flex: 1, flexBasis: hasLargeText ? '85%' : 0 }}
       >
         {title !== undefined && (
           <Text variant="footnote" weight="semibold" color={tone}>{`${title} `}</Text>
@@ -49,7 +53,7 @@ export function Banner({ tone, message, title, icon, action }: BannerProps) {
       {action && (
         <Touchable
           onPress={() => action.onPress()}
-          style={{ padding: 12, margin: -12, maxWidth: '45%' }}
+          style={{ padding: 12, margin: -12, maxWidth: hasLargeText ? '100%' : '45%' }}
         >
           <Text
             variant="footnote"

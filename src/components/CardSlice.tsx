@@ -31,8 +31,12 @@ const styles = StyleSheet.create(theme => ({
   },
   first: {
     borderTopWidth: 1,
-    borderStartStartRadius: RADII.card,
-    borderStartEndRadius: RADII.card,
+    borderTopLeftRadius: RADII.card,
+    borderTopRightRadius: RADII.card,
   },
-  last: { borderBottomWidth: 1, borderEndStartRadius: RADII.card, borderEndEndRadius: RADII.card },
+  last: {
+    borderBottomWidth: 1,
+    borderBottomLeftRadius: RADII.card,
+    borderBottomRightRadius: RADII.card,
+  },
 }));

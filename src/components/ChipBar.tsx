@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
-import { ScrollView } from 'react-native';
+// On Android, a sheet's pan gesture cancels the scrolling of React Native's own ScrollView.
+import { ScrollView } from 'react-native-gesture-handler';
 
 import { SCREEN_PADDING } from '@/design-system/metrics';
 

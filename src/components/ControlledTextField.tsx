@@ -19,14 +19,16 @@ export function ControlledTextField<Values extends FieldValues, Output>({
   ...fieldProps
 }: ControlledTextFieldProps<Values, Output>) {
   const { field, fieldState } = useController({ control, name });
+  const { ref, value, onBlur, onChange } = field;
   return (
     <TextField
       {...fieldProps}
-      value={field.value}
+      ref={ref}
+      value={value}
       error={fieldState.error?.message ?? error}
-      onBlur={field.onBlur}
+      onBlur={onBlur}
       onChangeText={text => {
-        field.onChange(text);
+        onChange(text);
         onChangeText?.(text);
       }}
     />

@@ -10,7 +10,7 @@ export function LinkButton({ label, onPress }: { label: string; onPress: () => v
       style={{
         minHeight: MIN_TOUCH_SIZE,
         justifyContent: 'center',
-        paddingHorizontal: 12,
+        padding: 12,
         margin: -12,
         flexShrink: 1,
       }}

@@ -3,6 +3,7 @@ import { View, type ViewStyle } from 'react-native';
 
 import type { ColorName } from '@/design-system/colors';
 import { Column } from '@/design-system/layout';
+import { useHasLargeText } from '@/design-system/useHasLargeText';
 import { SupportingText, Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
 
@@ -28,10 +29,13 @@ export function ListItem({
   onPress,
   ...accessibilityProps
 }: ListItemProps) {
+  // With large text, a wide trailing element moves below the text instead of narrowing it.
+  const hasLargeText = useHasLargeText();
+  const rowStyle: ViewStyle = { ...ROW_STYLE, flexWrap: hasLargeText ? 'wrap' : 'nowrap' };
   const content = (
     <>
       {leading}
-      <Column flex={1}>
+      <Column flex={1} style={{ flexBasis: hasLargeText ? '60%' : 0 }}>
         <Text weight="medium" color={titleColor}>
           {title}
         </Text>
@@ -40,9 +44,9 @@ export function ListItem({
       {trailing}
     </>
   );
-  if (!onPress) return <View style={ROW_STYLE}>{content}</View>;
+  if (!onPress) return <View style={rowStyle}>{content}</View>;
   return (
-    <Touchable {...accessibilityProps} onPress={() => onPress()} style={ROW_STYLE}>
+    <Touchable {...accessibilityProps} onPress={() => onPress()} style={rowStyle}>
       {content}
     </Touchable>
   );
@@ -51,6 +55,7 @@ export function ListItem({
 const ROW_STYLE: ViewStyle = {
   flexDirection: 'row',
   alignItems: 'center',
+  justifyContent: 'flex-end',
   gap: 12,
   minHeight: 48,
   paddingHorizontal: 16,

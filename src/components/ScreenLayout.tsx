@@ -1,9 +1,17 @@
 import { useState, type ReactNode } from 'react';
-import { RefreshControl, ScrollView, View } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { RefreshControl, View } from 'react-native';
+import {
+  KeyboardAvoidingView,
+  KeyboardAwareScrollView,
+  KeyboardStickyView,
+} from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { StyleSheet } from 'react-native-unistyles';
 
 import { CARD_GAP, SCREEN_PADDING } from '@/design-system/metrics';
+
+/** The space between the caret and the keyboard. It holds a field's message and one button. */
+export const KEYBOARD_CLEARANCE = 136;
 
 interface ScreenLayoutProps {
   /** A TitleBar. It stays at the top. */
@@ -27,24 +35,31 @@ export function ScreenLayout({
   children,
 }: ScreenLayoutProps) {
   const refreshProps = usePullToRefresh(onRefresh);
+  const bottomInset = useSafeAreaInsets().bottom;
   return (
     <View style={styles.screen}>
-      <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
-        <View style={styles.header}>{header}</View>
-        {hasOwnScroll ? (
-          <View style={{ flex: 1 }}>{children}</View>
-        ) : (
-          <ScrollView
-            key={contentKey}
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={{ flexGrow: 1 }}
-            refreshControl={onRefresh && <RefreshControl {...refreshProps} />}
-          >
-            <View style={[styles.content, !footer && styles.contentWithoutFooter]}>{children}</View>
-          </ScrollView>
-        )}
-        {!!footer && <View style={styles.footer}>{footer}</View>}
-      </KeyboardAvoidingView>
+      <View style={styles.header}>{header}</View>
+      {hasOwnScroll ? (
+        <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
+          {children}
+        </KeyboardAvoidingView>
+      ) : (
+        <KeyboardAwareScrollView
+          key={contentKey}
+          mode="layout"
+          bottomOffset={KEYBOARD_CLEARANCE}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={{ flexGrow: 1 }}
+          refreshControl={onRefresh && <RefreshControl {...refreshProps} />}
+        >
+          <View style={[styles.content, !footer && styles.contentWithoutFooter]}>{children}</View>
+        </KeyboardAwareScrollView>
+      )}
+      {!!footer && (
+        <KeyboardStickyView offset={{ opened: bottomInset }}>
+          <View style={styles.footer}>{footer}</View>
+        </KeyboardStickyView>
+      )}
     </View>
   );
 }
@@ -80,5 +95,6 @@ const styles = StyleSheet.create((theme, runtime) => ({
     paddingTop: 8,
     paddingHorizontal: SCREEN_PADDING,
     paddingBottom: Math.max(runtime.insets.bottom, 8) + 8,
+    backgroundColor: theme.colors.background,
   },
 }));

@@ -12,6 +12,7 @@ import { Column } from '@/design-system/layout';
 import { CARD_GAP, SCREEN_PADDING } from '@/design-system/metrics';
 import { t } from '@/i18n';
 import { SheetBackground, SheetHandle } from './SheetChrome';
+import { SheetContainer, useSheetRegistration } from './SheetProvider';
 import { SupportingText, Text } from './Text';
 import { useAndroidBackButton } from './useAndroidBackButton';
 
@@ -35,6 +36,7 @@ export function Sheet({ title, subtitle, titleTrailing, isLocked, onClose, child
   const modalRef = useRef<BottomSheetModal>(null);
   const insets = useSafeAreaInsets();
   const { height } = useWindowDimensions();
+  useSheetRegistration();
 
   useEffect(() => {
     const modal = modalRef.current;
@@ -60,6 +62,7 @@ export function Sheet({ title, subtitle, titleTrailing, isLocked, onClose, child
       enablePanDownToClose={!isLocked}
       keyboardBlurBehavior="restore"
       backdropComponent={props => <Backdrop {...props} isLocked={isLocked} />}
+      containerComponent={SheetContainer}
       backgroundComponent={SheetBackground}
       handleComponent={SheetHandle}
       // The ref is null when the dismissal comes from unmounting, which the parent already knows.

@@ -13,8 +13,8 @@ export function SheetBackground({ style }: BottomSheetBackgroundProps) {
       style={[
         style,
         {
-          borderStartStartRadius: RADII.sheet,
-          borderStartEndRadius: RADII.sheet,
+          borderTopLeftRadius: RADII.sheet,
+          borderTopRightRadius: RADII.sheet,
           borderTopWidth: 1,
           borderColor: colors.outline,
           backgroundColor: colors.background,

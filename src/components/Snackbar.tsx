@@ -1,5 +1,6 @@
 import { useEffect } from 'react';
 import { View } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { StyleSheet } from 'react-native-unistyles';
 import { create } from 'zustand';
 
@@ -31,11 +32,15 @@ export function SnackbarHost() {
 
   if (!message) return null;
   return (
-    <View role="alert" style={styles.snackbar}>
-      <Text variant="footnote" weight="semibold" color="background" isCentered>
-        {message.text}
-      </Text>
-    </View>
+    <KeyboardStickyView
+      style={{ position: 'absolute', bottom: 0, width: '100%', pointerEvents: 'none' }}
+    >
+      <View role="alert" style={styles.snackbar}>
+        <Text variant="footnote" weight="semibold" color="background" isCentered>
+          {message.text}
+        </Text>
+      </View>
+    </KeyboardStickyView>
   );
 }
 
@@ -45,14 +50,12 @@ function hideSnackbar() {
 
 const styles = StyleSheet.create((theme, runtime) => ({
   snackbar: {
-    position: 'absolute',
-    bottom: runtime.insets.bottom + 88,
+    marginBottom: runtime.insets.bottom + 88,
     alignSelf: 'center',
     maxWidth: '90%',
     paddingHorizontal: 20,
     paddingVertical: 12,
     borderRadius: RADII.sheet,
     backgroundColor: theme.colors.onSurface,
-    pointerEvents: 'none',
   },
 }));

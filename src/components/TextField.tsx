@@ -47,6 +47,7 @@ export function TextField({
   // A sheet rises above the keyboard only for its own input component.
   const Input = use(InsideSheetContext) ? BottomSheetTextInput : TextInput;
   const { fontFamily, fontSize } = getFontStyle(isRtl() ? 'arabic' : 'latin', 'body');
+  const direction = isRtl() && !isLeftToRight ? 'rtl' : 'ltr';
   const inputStyle: TextStyle = {
     flex: 1,
     minWidth: 0,
@@ -58,7 +59,9 @@ export function TextField({
     fontSize,
     color: colors.onSurface,
     textAlign: isRtl() ? 'right' : 'left',
-    writingDirection: isRtl() && !isLeftToRight ? 'rtl' : 'ltr',
+    writingDirection: direction,
+    // Android ignores writingDirection, and orders groups of digits by the layout direction.
+    direction,
   };
   return (
     <Column gap={6}>

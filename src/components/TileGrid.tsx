@@ -1,8 +1,8 @@
 import type { LucideIcon } from 'lucide-react-native';
-import { useWindowDimensions } from 'react-native';
 
 import type { Tone } from '@/design-system/colors';
 import { Column, Row } from '@/design-system/layout';
+import { useHasLargeText } from '@/design-system/useHasLargeText';
 import { Card } from './Card';
 import { SectionHeading } from './ListSection';
 import { Text } from './Text';
@@ -16,11 +16,9 @@ interface Tile {
   onPress: () => void;
 }
 
-const MAX_TWO_COLUMN_FONT_SCALE = 1.3;
-
 /** Tiles under a heading, in two columns, or in one with large text. */
 export function TileGrid({ title, tiles }: { title: string; tiles: Tile[] }) {
-  const flexBasis = useWindowDimensions().fontScale > MAX_TWO_COLUMN_FONT_SCALE ? '100%' : '40%';
+  const flexBasis = useHasLargeText() ? '100%' : '40%';
   return (
     <Column gap={8}>
       <SectionHeading title={title} />

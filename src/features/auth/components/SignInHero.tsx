@@ -23,8 +23,8 @@ export function SignInHero() {
         paddingTop: Math.max(insets.top, 12) + 8,
         paddingHorizontal: 16,
         paddingBottom: 40,
-        borderEndStartRadius: 32,
-        borderEndEndRadius: 32,
+        borderBottomLeftRadius: 32,
+        borderBottomRightRadius: 32,
       }}
     >
       {isFocused && <StatusBar style="light" />}

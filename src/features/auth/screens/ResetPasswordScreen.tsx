@@ -10,6 +10,7 @@ import { FormIntro } from '@/components/FormIntro';
 import { PasswordField } from '@/components/PasswordField';
 import { ScreenLayout } from '@/components/ScreenLayout';
 import { TitleBar } from '@/components/TitleBar';
+import { useBackInterceptor } from '@/components/useBackInterceptor';
 import { describeError } from '@/data/api/errors';
 import {
   useStartPasswordResetMutation,
@@ -27,6 +28,7 @@ interface StepProps {
 
 export function ResetPasswordScreen() {
   const [challenge, setChallenge] = useState<EmailChallenge>();
+  useBackInterceptor(challenge !== undefined, () => setChallenge(undefined));
   return challenge ? (
     <NewPasswordStep challenge={challenge} onChallengeChange={setChallenge} />
   ) : (

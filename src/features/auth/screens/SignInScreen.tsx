@@ -10,6 +10,7 @@ import { RequestErrorBanner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { LinkButton } from '@/components/LinkButton';
 import { PasswordField } from '@/components/PasswordField';
+import { KEYBOARD_CLEARANCE } from '@/components/ScreenLayout';
 import { useSignInMutation } from '@/data/queries/authentication';
 import { Column, Row } from '@/design-system/layout';
 import { SCREEN_PADDING } from '@/design-system/metrics';
@@ -20,7 +21,7 @@ import { createCurrentPasswordSchema, createEmailSchema } from '../schemas';
 
 export function SignInScreen() {
   const signIn = useSignInMutation();
-  const { control, handleSubmit } = useForm({
+  const { control, handleSubmit, setFocus } = useForm({
     resolver: zodResolver(
       z.object({
         email: createEmailSchema(),
@@ -33,14 +34,21 @@ export function SignInScreen() {
 
   return (
     <KeyboardAwareScrollView
-      bottomOffset={120}
+      bottomOffset={KEYBOARD_CLEARANCE}
       bounces={false}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={{ flexGrow: 1 }}
     >
       <SignInHero />
       <View style={styles.form}>
-        <EmailField control={control} name="email" readOnly={signIn.isPending} />
+        <EmailField
+          control={control}
+          name="email"
+          returnKeyType="next"
+          submitBehavior="submit"
+          readOnly={signIn.isPending}
+          onSubmitEditing={() => setFocus('password')}
+        />
         <PasswordField
           control={control}
           name="password"

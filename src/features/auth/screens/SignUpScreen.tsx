@@ -11,6 +11,7 @@ import { PasswordField } from '@/components/PasswordField';
 import { ScreenLayout } from '@/components/ScreenLayout';
 import { Spinner } from '@/components/Spinner';
 import { TitleBar } from '@/components/TitleBar';
+import { useBackInterceptor } from '@/components/useBackInterceptor';
 import { describeError } from '@/data/api/errors';
 import {
   useStartSignUpMutation,
@@ -27,7 +28,8 @@ export function SignUpScreen() {
   const verifySignUp = useVerifySignUpMutation();
   const [challenge, setChallenge] = useState<EmailChallenge>();
   const [code, setCode] = useState('');
-  const { control, handleSubmit } = useForm({
+  useBackInterceptor(challenge !== undefined, () => setChallenge(undefined));
+  const { control, handleSubmit, setFocus } = useForm({
     resolver: zodResolver(
       z.object({ email: createEmailSchema(), password: createNewPasswordSchema() }),
     ),
@@ -77,7 +79,14 @@ export function SignUpScreen() {
             title={t('auth.signUpTitle')}
             description={t('auth.signUpDescription')}
           />
-          <EmailField control={control} name="email" readOnly={startSignUp.isPending} />
+          <EmailField
+            control={control}
+            name="email"
+            returnKeyType="next"
+            submitBehavior="submit"
+            readOnly={startSignUp.isPending}
+            onSubmitEditing={() => setFocus('password')}
+          />
           <PasswordField
             control={control}
             name="password"

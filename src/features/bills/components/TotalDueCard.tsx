@@ -8,6 +8,7 @@ import { StatusTag } from '@/components/StatusTag';
 import { SupportingText, Text } from '@/components/Text';
 import { useLines } from '@/data/queries/home';
 import { Column, Row } from '@/design-system/layout';
+import { useHasLargeText } from '@/design-system/useHasLargeText';
 import { sumField } from '@/domain/invoices/amounts';
 import { joinParts } from '@/domain/text/bidi';
 import { t } from '@/i18n';
@@ -21,6 +22,7 @@ interface TotalDueCardProps {
 /** The amount due across all lines. It renders nothing for a single line, or when nothing is due. */
 export function TotalDueCard({ onNavigate }: TotalDueCardProps) {
   const maskAmounts = useAmountMask();
+  const hasLargeText = useHasLargeText();
   const lines = useLines();
   const dueLines = lines.filter(line => line.amountDueFils > 0);
   if (lines.length < 2 || dueLines.length === 0) return null;
@@ -38,8 +40,8 @@ export function TotalDueCard({ onNavigate }: TotalDueCardProps) {
 
   return (
     <Card style={{ paddingVertical: 12 }}>
-      <Row gap={12}>
-        <Column accessible flex={1}>
+      <Row wrap={hasLargeText} gap={12}>
+        <Column accessible flex={1} style={{ flexBasis: hasLargeText ? '100%' : 0 }}>
           <SupportingText>{joinParts(t('bills.totalDue'), scope)}</SupportingText>
           <Row wrap style={{ columnGap: 8 }}>
             <Text variant="title">

@@ -6,6 +6,7 @@ import { ScreenLayout } from '@/components/ScreenLayout';
 import { SkeletonBlock } from '@/components/SkeletonBlock';
 import { SupportingText } from '@/components/Text';
 import { TitleBar } from '@/components/TitleBar';
+import { useBackInterceptor } from '@/components/useBackInterceptor';
 import type { Line } from '@/data/api/schema';
 import { Column } from '@/design-system/layout';
 import { t } from '@/i18n';
@@ -29,6 +30,8 @@ export function PayAllConfirmation({ lines }: { lines: Line[] }) {
     results,
     confirmPayments,
   } = usePayAll(lines);
+  // The batch would continue without this screen, opening card pages and showing no result.
+  useBackInterceptor(isSending);
   if (results) return <PayAllResult results={results} />;
 
   const header = <TitleBar kind="close" title={t('bills.payAll.title')} />;

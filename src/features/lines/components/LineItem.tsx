@@ -10,6 +10,7 @@ import { Touchable } from '@/components/Touchable';
 import type { Line } from '@/data/api/schema';
 import type { ColorName } from '@/design-system/colors';
 import { Column, Row } from '@/design-system/layout';
+import { useHasLargeText } from '@/design-system/useHasLargeText';
 import { isBilled } from '@/domain/lines/lineType';
 import { formatMsisdn } from '@/domain/lines/msisdn';
 import { joinParts } from '@/domain/text/bidi';
@@ -25,6 +26,7 @@ interface LineItemProps {
 
 export function LineItem({ line, isSelected, onSelect, onEdit }: LineItemProps) {
   const name = getLineName(line);
+  const hasLargeText = useHasLargeText();
   const amount = getHeadlineAmount(line);
   return (
     <Row>
@@ -33,7 +35,9 @@ export function LineItem({ line, isSelected, onSelect, onEdit }: LineItemProps) 
         style={{
           flex: 1,
           flexDirection: 'row',
+          flexWrap: hasLargeText ? 'wrap' : 'nowrap',
           alignItems: 'center',
+          justifyContent: 'flex-end',
           gap: 12,
           paddingStart: 16,
           paddingVertical: 12,
@@ -41,7 +45,7 @@ export function LineItem({ line, isSelected, onSelect, onEdit }: LineItemProps) 
         }}
       >
         <LineAvatar type={line.type} />
-        <Column flex={1}>
+        <Column flex={1} style={{ flexBasis: hasLargeText ? '70%' : 0 }}>
           <Row wrap style={{ columnGap: 6 }}>
             <Text weight="medium">{name}</Text>
             {isSelected && <StatusTag tone="primary" label={t('lines.selected')} />}

@@ -8,6 +8,7 @@ import { FormIntro } from '@/components/FormIntro';
 import { ScreenLayout } from '@/components/ScreenLayout';
 import { TextField } from '@/components/TextField';
 import { TitleBar } from '@/components/TitleBar';
+import { useBackInterceptor } from '@/components/useBackInterceptor';
 import { useMsisdnForm } from '@/components/useMsisdnForm';
 import { getProblem } from '@/data/api/errors';
 import { useRequestLinkMutation, type PendingLink } from '@/data/queries/lines';
@@ -19,6 +20,7 @@ export function AddLineScreen() {
   const requestLink = useRequestLinkMutation();
   const [link, setLink] = useState<PendingLink>();
   const [lock, setLock] = useState<LinkLock>();
+  useBackInterceptor(link !== undefined, () => setLink(undefined));
 
   function showLockIfReported(error: unknown) {
     const problem = getProblem(error);

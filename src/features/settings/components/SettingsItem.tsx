@@ -19,7 +19,7 @@ export function SettingsItem({ icon, title, value, onPress }: SettingsItemProps)
       leading={<Icon icon={icon} color="primary" />}
       title={title}
       trailing={
-        <Row gap={4} style={{ maxWidth: '45%' }}>
+        <Row gap={4} style={{ flexShrink: 1 }}>
           {!!value && <SupportingText>{value}</SupportingText>}
           <DisclosureIcon />
         </Row>

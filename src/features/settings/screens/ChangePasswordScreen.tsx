@@ -23,7 +23,7 @@ export function ChangePasswordScreen() {
     currentPassword: createCurrentPasswordSchema(),
     newPassword: createNewPasswordSchema(),
   });
-  const { control, handleSubmit } = useForm({
+  const { control, handleSubmit, setFocus } = useForm({
     resolver: zodResolver(schema),
     defaultValues: { currentPassword: '', newPassword: '' },
   });
@@ -59,8 +59,11 @@ export function ChangePasswordScreen() {
         label={t('settings.password.current')}
         error={passwordError}
         autoComplete="current-password"
+        returnKeyType="next"
+        submitBehavior="submit"
         readOnly={changePassword.isPending}
         onChangeText={changePassword.reset}
+        onSubmitEditing={() => setFocus('newPassword')}
       />
       <PasswordField
         control={control}

@@ -1,4 +1,3 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { DarkTheme, DefaultTheme, Stack, ThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
@@ -7,6 +6,7 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { useUnistyles } from 'react-native-unistyles';
 
 import { useDocumentCleanup } from '@/components/documents/useDocumentCleanup';
+import { SheetProvider } from '@/components/SheetProvider';
 import { SnackbarHost } from '@/components/Snackbar';
 import { userQueryClient } from '@/data/queryClients';
 import { useSessionStore } from '@/data/session';
@@ -34,7 +34,7 @@ export function RootLayout() {
             <StatusBar style={isDark ? 'light' : 'dark'} />
             <MinimumVersionGuard>
               <AppLock>
-                <BottomSheetModalProvider>
+                <SheetProvider>
                   <Stack screenOptions={{ headerShown: false }}>
                     <Stack.Protected guard={isSignedIn}>
                       <Stack.Screen name="(account)" />
@@ -46,7 +46,7 @@ export function RootLayout() {
                       <Stack.Screen name="reset-password" />
                     </Stack.Protected>
                   </Stack>
-                </BottomSheetModalProvider>
+                </SheetProvider>
                 <SnackbarHost />
               </AppLock>
             </MinimumVersionGuard>

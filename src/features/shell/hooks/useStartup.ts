@@ -18,12 +18,20 @@ export function useStartup(): { isReady: boolean } {
   useEffect(() => {
     loadStoredState(device)
       .then(() => setResult({}))
-      .catch((error: unknown) => setResult({ error }))
-      .finally(hideAsync);
+      .catch((error: unknown) => {
+        setResult({ error });
+        void hideAsync();
+      });
   }, [device]);
 
+  // An effect runs after the first screen has rendered, so no blank frame follows the splash screen.
+  const isReady = result !== undefined;
+  useEffect(() => {
+    if (isReady) void hideAsync();
+  }, [isReady]);
+
   if (result?.error) throw result.error;
-  return { isReady: result !== undefined };
+  return { isReady };
 }
 
 async function loadStoredState({
