@@ -6,7 +6,8 @@ import { pressButton, renderApp, typeText } from '@test/renderApp';
 it('goes back from the sign-up code to the filled form', async () => {
   const server = new FakeServer();
   server.setResponse('post', '/v1/sign-ups', () => ({ signUpId: 'sign-up-1' }));
-  await renderApp({ path: '/sign-up', server, isSignedIn: false });
+  await renderApp({ server, isSignedIn: false });
+  await pressButton('Create an account');
   await typeText('Email', 'name@example.com');
   await typeText('Password', 'correct-horse');
   await pressButton('Continue');
@@ -19,7 +20,8 @@ it('goes back from the sign-up code to the filled form', async () => {
 it('goes back from the password reset code to the email step', async () => {
   const server = new FakeServer();
   server.setResponse('post', '/v1/password-resets', () => ({ passwordResetId: 'reset-1' }));
-  await renderApp({ path: '/reset-password', server, isSignedIn: false });
+  await renderApp({ server, isSignedIn: false });
+  await pressButton('Forgot password?');
   await typeText('Email', 'name@example.com');
   await pressButton('Send code');
 
