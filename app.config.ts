@@ -37,6 +37,8 @@ const config: ExpoConfig = {
   ios: { bundleIdentifier: variant.applicationId, config: { usesNonExemptEncryption: false } },
   android: {
     package: variant.applicationId,
+    // Optional. Without it, Android receives no push notifications.
+    googleServicesFile: process.env.GOOGLE_SERVICES_FILE,
     allowBackup: false,
     adaptiveIcon: {
       foregroundImage: './assets/logo-mark.png',

@@ -48,6 +48,14 @@ module.exports = defineConfig([
         { zones: [productionZone, ...layerZones, ...featureZones] },
       ],
       'no-restricted-globals': ['error', '__DEV__', 'window', 'document', 'localStorage'],
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: 'Property[key.name=/^border(StartEnd|EndStart)Radius$/]',
+          message:
+            'React Native 0.86 swaps borderStartEndRadius and borderEndStartRadius on Android.',
+        },
+      ],
       'no-restricted-imports': [
         'error',
         {

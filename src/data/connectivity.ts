@@ -18,7 +18,11 @@ export function startConnectivityMonitor() {
       if (typeof isInternetReachable === 'boolean') setOnline(isInternetReachable);
     }),
   );
-  AppState.addEventListener('change', state => focusManager.setFocused(state === 'active'));
+  AppState.addEventListener('change', state => {
+    focusManager.setFocused(state === 'active');
+    // iOS reports no network change that happened in the background.
+    if (state === 'active') void NetInfo.refresh();
+  });
 }
 
 export function useIsOnline(): boolean {

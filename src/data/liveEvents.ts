@@ -1,3 +1,5 @@
+import { AppState } from 'react-native';
+
 import { buildApiUrl } from './api/client';
 import type { Event as ChangeEvent } from './api/schema';
 import { homeQuery } from './queries/home';
@@ -10,6 +12,7 @@ export function subscribeToLiveEvents(token: string): () => void {
   let socket: WebSocket;
   let reconnectTimer: ReturnType<typeof setTimeout>;
   let failureCount = 0;
+  let isSuspended = false;
 
   function handleEvent({ topics }: ChangeEvent) {
     // Events sent while the socket was down are lost.
@@ -34,10 +37,27 @@ export function subscribeToLiveEvents(token: string): () => void {
     };
   }
 
-  openSocket();
-  return () => {
+  function closeSocket() {
     clearTimeout(reconnectTimer);
     socket.onclose = null;
     socket.close();
+  }
+
+  // The system drops a suspended app's connection, and the close event can arrive late or never.
+  const appStateSubscription = AppState.addEventListener('change', state => {
+    if (state === 'background') {
+      isSuspended = true;
+      closeSocket();
+    } else if (state === 'active' && isSuspended) {
+      isSuspended = false;
+      failureCount = 1;
+      openSocket();
+    }
+  });
+
+  openSocket();
+  return () => {
+    appStateSubscription.remove();
+    closeSocket();
   };
 }

@@ -3,6 +3,7 @@ import { Pressable } from 'react-native';
 
 import type { Line, Transaction } from '@/data/api/schema';
 import { Column, Row } from '@/design-system/layout';
+import { useHasLargeText } from '@/design-system/useHasLargeText';
 import { joinParts } from '@/domain/text/bidi';
 import { countDaysUntil } from '@/domain/time/calendar';
 import { formatRecentDay, formatWithPattern } from '@/i18n/dates';
@@ -40,9 +41,14 @@ export function TransactionItem({
 }: TransactionItemProps) {
   const { status } = transaction;
   const { icon, tone } = TRANSACTION_ICONS[transaction.type];
+  const hasLargeText = useHasLargeText();
   return (
-    <Row style={{ paddingEnd: 16 }}>
-      <Column flex={1} style={{ marginEnd: -8 }}>
+    <Row
+      wrap={hasLargeText}
+      justify="flex-end"
+      style={{ paddingEnd: 16, paddingBottom: hasLargeText ? 12 : 0 }}
+    >
+      <Column flex={1} style={{ marginEnd: -8, flexBasis: hasLargeText ? '100%' : 0 }}>
         <ListItem
           leading={<TintedIcon icon={icon} tone={status === 'failed' ? 'error' : tone} />}
           title={getTransactionTitle(transaction)}

@@ -4,6 +4,7 @@ import { TintedIcon } from '@/components/TintedIcon';
 import { Touchable } from '@/components/Touchable';
 import type { GiftType } from '@/data/api/schema';
 import { Column, Row } from '@/design-system/layout';
+import { useHasLargeText } from '@/design-system/useHasLargeText';
 import { RADII } from '@/design-system/metrics';
 import { useColors } from '@/design-system/useColors';
 import { playSelectionHaptic } from '@/device/haptics';
@@ -17,6 +18,7 @@ interface GiftTypePickerProps {
 
 export function GiftTypePicker({ value, onChange }: GiftTypePickerProps) {
   const colors = useColors();
+  const flexBasis = useHasLargeText() ? '100%' : '40%';
   return (
     <Column gap={6}>
       <Text variant="footnote" weight="medium">
@@ -36,6 +38,7 @@ export function GiftTypePicker({ value, onChange }: GiftTypePickerProps) {
               }}
               style={{
                 ...TILE_STYLE,
+                flexBasis,
                 padding: isSelected ? 9 : 10,
                 borderWidth: isSelected ? 2 : 1,
                 borderColor: isSelected ? colors.primary : colors.outline,
@@ -56,7 +59,6 @@ export function GiftTypePicker({ value, onChange }: GiftTypePickerProps) {
 
 const TILE_STYLE: ViewStyle = {
   flexGrow: 1,
-  flexBasis: '40%',
   flexDirection: 'row',
   alignItems: 'center',
   gap: 8,

@@ -11,8 +11,6 @@ import { t } from '@/i18n';
 import { formatWithPattern } from '@/i18n/dates';
 
 const CELL_STYLE: ViewStyle = { flex: 1, height: MIN_TOUCH_SIZE };
-const START_STYLE = { borderStartStartRadius: RADII.field, borderEndStartRadius: RADII.field };
-const END_STYLE = { borderStartEndRadius: RADII.field, borderEndEndRadius: RADII.field };
 
 interface CalendarDayProps {
   /** Null for an empty cell. */
@@ -39,14 +37,19 @@ export function CalendarDay({ date, range: { from, to }, today, onSelect }: Cale
         playSelectionHaptic();
         onSelect(date);
       }}
-      style={{
-        ...CELL_STYLE,
-        ...(date === from && START_STYLE),
-        ...(date === to && END_STYLE),
-        backgroundColor: isInRange ? colors.primaryContainer : 'transparent',
-        opacity: isFuture ? 0.3 : 1,
-      }}
+      style={{ ...CELL_STYLE, opacity: isFuture ? 0.3 : 1 }}
     >
+      {isInRange && (
+        <View
+          style={{
+            position: 'absolute',
+            height: '100%',
+            start: date === from ? '50%' : 0,
+            end: date === to ? '50%' : 0,
+            backgroundColor: colors.primaryContainer,
+          }}
+        />
+      )}
       <Column
         flex={1}
         justify="center"
