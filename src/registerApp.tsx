@@ -6,6 +6,7 @@ import { preventAutoHideAsync } from 'expo-splash-screen';
 
 import { setApiUrl } from './data/api/client';
 import { startConnectivityMonitor } from './data/connectivity';
+import { ColorsProvider } from './design-system/useColors';
 import { DeviceContext, type DeviceAdapters } from './device/adapters';
 
 const routeContext = require.context('../app', true, /\.tsx?$/);
@@ -17,7 +18,9 @@ export function registerApp(adapters: DeviceAdapters, apiUrl: string | undefined
   startConnectivityMonitor();
   registerRootComponent(() => (
     <DeviceContext value={adapters}>
-      <ExpoRoot context={routeContext} />
+      <ColorsProvider>
+        <ExpoRoot context={routeContext} />
+      </ColorsProvider>
     </DeviceContext>
   ));
 }

@@ -12,5 +12,14 @@ export function setActiveLine(lineId: string) {
 export function useActiveLine(): Line | undefined {
   const lines = useLines();
   const lineId = useActiveLineStore(state => state.lineId);
+  return findActiveLine(lines, lineId);
+}
+
+/** For event handlers, whose component need not render again when the line changes. */
+export function getActiveLine(lines: Line[]): Line | undefined {
+  return findActiveLine(lines, useActiveLineStore.getState().lineId);
+}
+
+function findActiveLine(lines: Line[], lineId: string | undefined) {
   return lines.find(line => line.id === lineId) ?? lines[0];
 }

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { create } from 'zustand';
 
 import { showOfflineSnackbar } from '@/components/Snackbar';
-import { useActiveLine } from '@/data/activeLine';
+import { getActiveLine } from '@/data/activeLine';
 import { useIsOnline } from '@/data/connectivity';
 import { homeQuery } from '@/data/queries/home';
 import { userQueryClient } from '@/data/queryClients';
@@ -20,11 +20,10 @@ export function closeLineSwitch() {
 /** Returns a function that opens an action, or offers another line when it needs one. */
 export function useOpenAction(): (key: ActionKey) => void {
   const isOnline = useIsOnline();
-  const lineType = useActiveLine()?.type;
   return actionKey => {
     const action = ACTION_REGISTRY[actionKey];
-    const areLinesLoaded = userQueryClient.getQueryData(homeQuery.queryKey) !== undefined;
-    const needsOtherLine = areLinesLoaded && !appliesToLineType(actionKey, lineType);
+    const lines = userQueryClient.getQueryData(homeQuery.queryKey)?.lines;
+    const needsOtherLine = lines && !appliesToLineType(actionKey, getActiveLine(lines)?.type);
 
     if (action.requiresConnection && !isOnline) showOfflineSnackbar();
     else if (needsOtherLine) useLineSwitchStore.setState({ actionKey });

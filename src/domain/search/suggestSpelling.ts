@@ -26,7 +26,9 @@ export function suggestSpelling(
 }
 
 function findClosestWord({ lexicon, spellings }: SearchIndex, word: string): string | undefined {
-  const [closest] = [...lexicon.getTree(word).fuzzyGet(word, MAX_EDIT_COUNT).keys()]
+  // With as many edits as `word` has letters, every short word would be a candidate.
+  const maxEditCount = Math.min(MAX_EDIT_COUNT, word.length - 1);
+  const [closest] = [...lexicon.getTree(word).fuzzyGet(word, maxEditCount).keys()]
     .filter(candidate => spellings.has(candidate))
     .map(candidate => ({ candidate, cost: measureEditCost(word, candidate) }))
     .filter(({ cost }) => cost <= word.length * MAX_COST_PER_LETTER)

@@ -27,7 +27,8 @@ export function PayBillScreen() {
   const params = useLocalSearchParams<{ lineId?: string; invoiceId?: string; mode?: string }>();
   const homeQuery = useHomeQuery();
   const activeLine = useActiveLine();
-  const { lineId = activeLine?.id, invoiceId } = params;
+  const { invoiceId } = params;
+  const lineId = params.lineId ?? activeLine?.id;
   const line = homeQuery.data?.lines.find(({ id, type }) => id === lineId && isBilled(type));
   const invoicesQuery = useInvoicesQuery(line?.id);
 

@@ -1,3 +1,5 @@
+import { useDeferredValue } from 'react';
+
 import { QueryContent } from '@/components/QueryContent';
 import { ScreenLayout } from '@/components/ScreenLayout';
 import { StaleBanner } from '@/components/StaleBanner';
@@ -17,7 +19,9 @@ import { UnitsCard } from '../components/UnitsCard';
 
 export function HomeScreen() {
   const homeQuery = useHomeQuery();
-  const line = useActiveLine();
+  const activeLine = useActiveLine();
+  // Another line's cards render in interruptible tasks, after the tap that selected it.
+  const line = useDeferredValue(activeLine) ?? activeLine;
   return (
     <ScreenLayout
       header={<HomeHeader line={line} isLoading={homeQuery.isPending} />}

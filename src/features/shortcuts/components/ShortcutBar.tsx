@@ -1,4 +1,5 @@
 import Plus from 'lucide-react-native/icons/plus';
+import { useDeferredValue } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
@@ -18,7 +19,7 @@ import { getColumnCount } from '../barLayout';
 import { useShortcutKeys } from '../hooks/useShortcutKeys';
 
 export function ShortcutBar() {
-  const actionKeys = useShortcutKeys();
+  const actionKeys = useDeferredValue(useShortcutKeys());
   const openAction = useOpenAction();
   const { width, fontScale } = useWindowDimensions();
   const labels = actionKeys.map(key => t(`actions.${key}.label`));
