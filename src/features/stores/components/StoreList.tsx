@@ -52,8 +52,6 @@ export function StoreList({ locator, selectedStoreId, bottomInset, onPressStore 
     return () => clearTimeout(timer);
   }, [selectedIndex, scrollRetryCount]);
 
-  // FlashList 2 throws when its data shrinks during layout, as it does while typing a search.
-  // See https://github.com/Shopify/flash-list/issues/2291.
   return (
     <FlatList
       ref={listRef}
