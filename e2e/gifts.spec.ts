@@ -1,11 +1,12 @@
 import { callControl, createUnlinkedNumber, PLANS, TEST_CARDS } from './support/control';
+import { createSingleLineSubscriber, sendDefaultGift, setOrderMode } from './support/orders';
 import {
-  createSingleLineSubscriber,
+  getVisibleText,
+  openSignedIn,
   openWithLiveEvents,
-  sendDefaultGift,
-  setOrderMode,
-} from './support/orders';
-import { getVisibleText, openSignedIn, submitCardPage, tapButton } from './support/steps';
+  submitCardPage,
+  tapButton,
+} from './support/steps';
 import { expect, test } from './support/test';
 
 test('Acceptance 8: a 500 MB gift is pending in Sent, then delivered', async ({ page }) => {

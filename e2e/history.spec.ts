@@ -9,7 +9,13 @@ import {
   rechargeFirstLine,
   selectFilter,
 } from './support/history';
-import { confirmPayment, getVisibleText, openSignedIn, tapButton } from './support/steps';
+import {
+  confirmPayment,
+  getVisibleText,
+  openSignedIn,
+  openWithLiveEvents,
+  tapButton,
+} from './support/steps';
 import { expect, test } from './support/test';
 import { API_URL } from './support/urls';
 
@@ -110,12 +116,8 @@ test('Repeat on a row pays again and adds a row', async ({ page }) => {
 
 test('a payment made on another phone appears without a refresh', async ({ page }) => {
   const { subscriber } = await createSubscriberWithHistory();
-  const socketReady = page
-    .waitForEvent('websocket')
-    .then(socket => socket.waitForEvent('framereceived'));
-  await openSignedIn(page, subscriber, '/history');
+  await openWithLiveEvents(page, subscriber, '/history');
   await expect(page.getByRole('button', ROW)).toHaveCount(4);
-  await socketReady;
 
   await rechargeFirstLine(subscriber, TEST_CARDS.approved, 2000);
 

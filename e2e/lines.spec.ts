@@ -5,6 +5,7 @@ import {
   getVisibleText,
   openLineSwitcher,
   openSignedIn,
+  openWithLiveEvents,
   requestLinkCode,
   tapButton,
 } from './support/steps';
@@ -88,11 +89,7 @@ test('removing the active line selects the next one', async ({ page }) => {
 
 test("Home updates live after another user's recharge", async ({ page, request }) => {
   const recipient = await createSubscriber([{ balanceFils: 1000 }]);
-  const socketReady = page
-    .waitForEvent('websocket')
-    .then(socket => socket.waitForEvent('framereceived'));
-  await openSignedIn(page, recipient);
-  await socketReady;
+  await openWithLiveEvents(page, recipient);
 
   await request.post(`${API_URL}/v1/transactions`, {
     headers: {

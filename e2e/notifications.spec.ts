@@ -1,15 +1,11 @@
 import { callControl, createSubscriber } from './support/control';
-import { openSignedIn, tapButton } from './support/steps';
+import { openWithLiveEvents, tapButton } from './support/steps';
 import { expect, test } from './support/test';
 
 test('reminders reach the bell, open their screen and are marked as read', async ({ page }) => {
   const line = { daysUntilExpiry: 1 };
   const subscriber = await createSubscriber([line, { ...line, nickname: 'Spare' }]);
-  const socketReady = page
-    .waitForEvent('websocket')
-    .then(socket => socket.waitForEvent('framereceived'));
-  await openSignedIn(page, subscriber);
-  await socketReady;
+  await openWithLiveEvents(page, subscriber);
   const unreadItems = page.getByRole('button', { name: /Unread/ });
 
   await callControl('/reminders', {});

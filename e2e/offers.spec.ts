@@ -1,8 +1,8 @@
+import { callAppApi } from './support/api';
 import { createSubscriber, PLANS } from './support/control';
-import { getShopPage, openWithLiveEvents } from './support/orders';
-import { openLineSwitcher, openSignedIn, tapButton } from './support/steps';
+import { getShopPage } from './support/orders';
+import { openLineSwitcher, openSignedIn, openWithLiveEvents, tapButton } from './support/steps';
 import { expect, test } from './support/test';
-import { API_URL } from './support/urls';
 
 const PREPAID_LINE = { nickname: 'Personal' };
 const POSTPAID_LINE = { planCode: PLANS.postpaid, nickname: 'Work' };
@@ -37,10 +37,7 @@ test('a prepaid line that becomes active on Bills leaves the user on Home', asyn
   await expect(page.getByRole('heading', { name: 'Bills', exact: true })).toBeVisible();
 
   // Bills switches only between billed lines, so the postpaid line is removed from another device.
-  await fetch(`${API_URL}/v1/lines/${subscriber.lines[0]!.id}`, {
-    method: 'DELETE',
-    headers: { Authorization: `Bearer ${subscriber.token}` },
-  });
+  await callAppApi(subscriber, 'DELETE', `/lines/${subscriber.lines[0]!.id}`);
 
   await expect(page.getByRole('tab', { name: 'Home', selected: true })).toBeVisible();
 });

@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 
 import type { Home } from '@/data/api/schema';
 import { countDaysUntil } from '@/domain/time/calendar';
+import { callAppApi } from './support/api';
 import { callControl, type Subscriber } from './support/control';
 import { createSingleLineSubscriber } from './support/orders';
 import {
@@ -12,15 +13,11 @@ import {
   tapButton,
 } from './support/steps';
 import { expect, test } from './support/test';
-import { API_URL } from './support/urls';
 
 const ELIGIBLE_LINE = { balanceFils: 2000, payLaterEligible: true };
 
-async function fetchLine({ token }: Subscriber) {
-  const response = await fetch(`${API_URL}/v1/home`, {
-    headers: { Authorization: `Bearer ${token}` },
-  });
-  const home: Home = await response.json();
+async function fetchLine(subscriber: Subscriber) {
+  const home = await callAppApi<Home>(subscriber, 'GET', '/home');
   return home.lines[0]!;
 }
 

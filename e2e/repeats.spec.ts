@@ -1,7 +1,8 @@
 import type { Page } from '@playwright/test';
 
+import { callAppApi } from './support/api';
 import { createSubscriber, TEST_CARDS } from './support/control';
-import { callAppApi, createTemplate } from './support/shortcuts';
+import { createTemplate } from './support/shortcuts';
 import {
   confirmPayment,
   fillField,

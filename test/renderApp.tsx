@@ -46,10 +46,15 @@ export function advanceTime(durationMs = 50) {
   return act(() => jest.advanceTimersByTimeAsync(durationMs));
 }
 
-/** Presses the topmost button with the name. */
-export async function pressButton(name: string | RegExp) {
-  fireEvent.press(screen.getAllByRole('button', { name }).at(-1)!);
+/** Presses the topmost control with the role and the name. */
+export async function pressControl(role: string, name: string | RegExp) {
+  fireEvent.press(screen.getAllByRole(role, { name }).at(-1)!);
   await advanceTime();
+}
+
+/** Presses the topmost button with the name, and lets the next screen's requests finish. */
+export async function pressButton(name: string | RegExp) {
+  await pressControl('button', name);
   await advanceTime();
 }
 

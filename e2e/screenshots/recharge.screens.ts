@@ -39,7 +39,7 @@ test('confirmation and success', async ({ page }) => {
     await createSubscriber([{ balanceFils: 2000, debtFils: 5000 }]),
     '/recharge?amount=10',
   );
-  await tapButton(page, t('recharge.payAmount', { amount: formatJod(10_000) }));
+  await tapButton(page, t('bills.payAmount', { amount: formatJod(10_000) }));
   await getVisibleText(page, t('transactions.debtRepaid')).waitFor();
   await captureScreen(page, 'checkout', { isMainScreen: true });
   await confirmPayment(page, 10_000);

@@ -1,8 +1,9 @@
 import { getLanguage, t } from '@/i18n';
+import { callAppApi } from '../support/api';
 import { createSubscriberWithTwoBills } from '../support/bills';
 import { captureScreen } from '../support/captureScreen';
 import { createSubscriber } from '../support/control';
-import { callAppApi, createTemplate } from '../support/shortcuts';
+import { createTemplate } from '../support/shortcuts';
 import {
   fillField,
   getVisibleText,

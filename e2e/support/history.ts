@@ -1,9 +1,9 @@
 import type { Page } from '@playwright/test';
 
 import type { PaymentIntent, SavedCard, Transaction } from '@/data/api/schema';
+import { callAppApi } from './api';
 import { createInvoice, payAtStore } from './bills';
 import { createSubscriber, PLANS, TEST_CARDS, type Subscriber } from './control';
-import { API_URL } from './urls';
 
 /**
  * A subscriber with two lines and four transactions: a recharge of 10, a renewal of 5 from the
@@ -31,7 +31,7 @@ export async function rechargeFirstLine(
   cardNumber: string,
   amountFils: number,
 ) {
-  const cards = await requestApi<SavedCard[]>(subscriber, '/v1/cards');
+  const cards = await callAppApi<SavedCard[]>(subscriber, 'GET', '/cards');
   const savedCardId = cards.find(card => cardNumber.endsWith(card.last4))?.id;
   const lineId = subscriber.lines[0]!.id;
   return payIntent(
@@ -42,26 +42,7 @@ export async function rechargeFirstLine(
 }
 
 function payIntent(subscriber: Subscriber, intent: PaymentIntent, quotedTotalFils: number) {
-  return requestApi<Transaction>(subscriber, '/v1/transactions', { intent, quotedTotalFils });
-}
-
-async function requestApi<Result>(
-  { token }: Subscriber,
-  path: string,
-  body?: object,
-): Promise<Result> {
-  const response = await fetch(API_URL + path, {
-    method: body ? 'POST' : 'GET',
-    body: JSON.stringify(body),
-    headers: {
-      Authorization: `Bearer ${token}`,
-      'Content-Type': 'application/json',
-      'Idempotency-Key': crypto.randomUUID(),
-    },
-  });
-  if (!response.ok)
-    throw new Error(`${path} returned ${response.status}: ${await response.text()}`);
-  return response.json();
+  return callAppApi<Transaction>(subscriber, 'POST', '/transactions', { intent, quotedTotalFils });
 }
 
 /** Opens a filter chip's sheet and selects an option. */

@@ -1,8 +1,8 @@
 import type { Page } from '@playwright/test';
 
 import { t } from '@/i18n';
-import { callControl, createSubscriber, type Subscriber, type SubscriptionSpec } from './control';
-import { confirmPayment, fillField, openSignedIn, tapButton } from './steps';
+import { callControl, createSubscriber, type SubscriptionSpec } from './control';
+import { confirmPayment, fillField, tapButton } from './steps';
 
 export async function createSingleLineSubscriber(spec: SubscriptionSpec = {}) {
   const subscriber = await createSubscriber([spec]);
@@ -20,15 +20,6 @@ export function activateService(
   serviceId: string,
 ) {
   return callControl('/services', { userId, lineId, serviceId });
-}
-
-/** Opens the app and waits until the server has authenticated its WebSocket. */
-export async function openWithLiveEvents(page: Page, subscriber: Subscriber, path: string) {
-  const firstFrame = page
-    .waitForEvent('websocket')
-    .then(socket => socket.waitForEvent('framereceived'));
-  await openSignedIn(page, subscriber, path);
-  await firstFrame;
 }
 
 /** On Gifts, sends the default gift of 500 MB. */

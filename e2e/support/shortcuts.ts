@@ -9,31 +9,11 @@ import type {
 } from '@/data/api/schema';
 import { t } from '@/i18n';
 import type { ActionKey } from '@/navigation/actions';
+import { callAppApi } from './api';
 import type { Subscriber } from './control';
-import { API_URL } from './urls';
 
 // The duration of the list's lift and reorder animations.
 const DRAG_ANIMATION_MS = 400;
-
-export async function callAppApi<Result>(
-  { token }: Subscriber,
-  method: string,
-  path: string,
-  body?: object,
-): Promise<Result> {
-  const response = await fetch(`${API_URL}/v1${path}`, {
-    method,
-    headers: {
-      Authorization: `Bearer ${token}`,
-      'Content-Type': 'application/json',
-      'Idempotency-Key': crypto.randomUUID(),
-    },
-    body: JSON.stringify(body),
-  });
-  const text = await response.text();
-  if (!response.ok) throw new Error(`${method} ${path} returned ${response.status}: ${text}`);
-  return text && JSON.parse(text);
-}
 
 export function setShortcuts(subscriber: Subscriber, actionKeys: string[]) {
   const shortcuts = actionKeys.map((actionKey, position) => ({ actionKey, position }));

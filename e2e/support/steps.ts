@@ -2,14 +2,12 @@ import { expect, type Page } from '@playwright/test';
 
 import { t } from '@/i18n';
 import { formatJod } from '@/i18n/quantities';
+import { callAppApi } from './api';
 import { readLatestCode, type Subscriber } from './control';
-import { API_URL } from './urls';
 
 /** Starts the app at `path` with the subscriber's session already stored. */
 export async function openSignedIn(page: Page, subscriber: Subscriber, path = '/') {
-  const response = await fetch(`${API_URL}/v1/me`, {
-    headers: { Authorization: `Bearer ${subscriber.token}` },
-  });
+  const signedInUser = await callAppApi(subscriber, 'GET', '/me');
   await page.addInitScript(
     ({ token, user }) => {
       // The marker keeps a reload from signing in again.
@@ -18,9 +16,18 @@ export async function openSignedIn(page: Page, subscriber: Subscriber, path = '/
       localStorage['session-token'] = token;
       localStorage['session-user'] = user;
     },
-    { token: subscriber.token, user: await response.text() },
+    { token: subscriber.token, user: JSON.stringify(signedInUser) },
   );
   await page.goto(path);
+}
+
+/** Opens the app and waits until the server has authenticated its WebSocket. */
+export async function openWithLiveEvents(page: Page, subscriber: Subscriber, path = '/') {
+  const firstFrame = page
+    .waitForEvent('websocket')
+    .then(socket => socket.waitForEvent('framereceived'));
+  await openSignedIn(page, subscriber, path);
+  await firstFrame;
 }
 
 /** Screens beneath the top one stay mounted, so text is matched only where it is visible. */
@@ -83,7 +90,7 @@ export function confirmPayment(page: Page, totalFils: number) {
 
 /** On Recharge, pays the default amount of 5 JOD with the selected method. */
 export async function payDefaultRecharge(page: Page) {
-  await tapButton(page, t('recharge.payAmount', { amount: formatJod(5000) }));
+  await tapButton(page, t('bills.payAmount', { amount: formatJod(5000) }));
   await confirmPayment(page, 5000);
 }
 

@@ -1,6 +1,5 @@
 import Mail from 'lucide-react-native/icons/mail';
 import Phone from 'lucide-react-native/icons/phone';
-import { Linking } from 'react-native';
 
 import { useConfigurationQuery } from '@/data/queries/configuration';
 import { isolateLtr } from '@/domain/text/bidi';
@@ -8,9 +7,9 @@ import { t } from '@/i18n';
 import { DisclosureIcon } from './Icon';
 import { ListItem } from './ListItem';
 import { ListSection } from './ListSection';
+import { openExternalUrl } from './openExternalUrl';
 import { QueryContent } from './QueryContent';
 import { SkeletonList } from './SkeletonBlock';
-import { showSnackbar } from './Snackbar';
 import { TintedIcon } from './TintedIcon';
 
 interface SupportContactsProps {
@@ -31,21 +30,17 @@ export function SupportContacts({ emailSubject = '', emailBody = '' }: SupportCo
             title={t('help.callSupport')}
             subtitle={isolateLtr(supportPhone)}
             trailing={<DisclosureIcon />}
-            onPress={() => openContactUrl(`tel:${supportPhone.replace(/\s/g, '')}`)}
+            onPress={() => openExternalUrl(`tel:${supportPhone.replace(/\s/g, '')}`)}
           />
           <ListItem
             leading={<TintedIcon icon={Mail} tone="info" />}
             title={t('help.emailSupport')}
             subtitle={isolateLtr(supportEmail)}
             trailing={<DisclosureIcon />}
-            onPress={() => openContactUrl(`mailto:${supportEmail}?${draft}`)}
+            onPress={() => openExternalUrl(`mailto:${supportEmail}?${draft}`)}
           />
         </ListSection>
       )}
     </QueryContent>
   );
-}
-
-function openContactUrl(url: string) {
-  Linking.openURL(url).catch(() => showSnackbar(t('help.noApp')));
 }

@@ -2,16 +2,12 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useController, useForm } from 'react-hook-form';
 import { z } from 'zod';
 
-import { parseMsisdn } from '@/domain/lines/msisdn';
-import { t } from '@/i18n';
+import { createMsisdnSchema } from './lines/msisdnSchema';
 
 /** A form with one phone number. Spread `fieldProps` on its field. */
 export function useMsisdnForm(onValid: (msisdn: string) => void) {
   const schema = z.object({
-    msisdn: z
-      .string()
-      .transform(parseMsisdn)
-      .pipe(z.string(t('common.numberInvalid'))),
+    msisdn: createMsisdnSchema(),
   });
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(schema),

@@ -1,9 +1,9 @@
-import { useMutation, useQuery } from '@tanstack/react-query';
+import { useMutation } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
 import { callApi } from './api/client';
 import { useIsOnline } from './connectivity';
-import { homeQuery } from './queries/home';
+import { homeQuery, useCachedHome } from './queries/home';
 import { userQueryClient } from './queryClients';
 import { createUserStore } from './userStorage';
 
@@ -19,7 +19,7 @@ export function saveShortcutKeys(actionKeys: string[]) {
 /** The saved action keys in display order. Undefined until the user edits the shortcut bar. */
 export function useSavedShortcutKeys(): string[] | undefined {
   const unsyncedKeys = useShortcutStore(state => state.unsyncedKeys);
-  const shortcuts = useQuery({ ...homeQuery, enabled: false }).data?.shortcuts;
+  const shortcuts = useCachedHome()?.shortcuts;
   return unsyncedKeys ?? shortcuts?.map(shortcut => shortcut.actionKey);
 }
 

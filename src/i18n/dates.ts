@@ -24,6 +24,16 @@ export function formatWithPattern(input: DateInput, pattern: string): string {
   return toAmmanTime(input).locale(getLanguage()).format(pattern);
 }
 
+/** "January 2027". */
+export function formatMonth(month: string): string {
+  return formatWithPattern(month, 'MMMM YYYY');
+}
+
+/** "J" in English. Arabic has no month initials, so it shows the month's number. */
+export function formatMonthAxisLabel(month: string): string {
+  return getLanguage() === 'ar' ? formatWithPattern(month, 'M') : formatMonth(month).charAt(0);
+}
+
 /** "21 Jan", with the year unless it is this year. */
 export function formatDayAndMonth(input: DateInput): string {
   const isThisYear = toAmmanTime(input).year() === toAmmanTime().year();

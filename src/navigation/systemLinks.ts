@@ -10,8 +10,8 @@ const APP_URL_PREFIX = 'sila://';
 const PUBLIC_PATHS = [
   /^\/$/,
   /^\/find-store$/,
-  /^\/store\/[\w-]+$/,
-  /^\/help((\/topic)?\/[\w-]+)?$/,
+  /^\/store\/\w[\w.-]*$/,
+  /^\/help((\/topic)?\/\w[\w.-]*)?$/,
 ];
 
 const ACCOUNT_PATHS = [

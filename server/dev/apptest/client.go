@@ -75,6 +75,12 @@ func (c Client) Post(path string, body any) Response {
 	return c.Send(http.MethodPost, path, body)
 }
 
+// Put sends a PUT request.
+func (c Client) Put(path string, body any) Response {
+	c.server.t.Helper()
+	return c.Send(http.MethodPut, path, body)
+}
+
 // Send sends body as JSON, or unchanged if it is a []byte.
 func (c Client) Send(method, path string, body any) Response {
 	t := c.server.t
@@ -124,4 +130,10 @@ func (r Response) DecodeProblem() (body api.Problem) {
 	require.GreaterOrEqual(r.t, r.Status, http.StatusBadRequest, string(r.Body))
 	require.NoError(r.t, json.Unmarshal(r.Body, &body))
 	return body
+}
+
+// RequireNoContent requires the status 204.
+func (r Response) RequireNoContent() {
+	r.t.Helper()
+	require.Equal(r.t, http.StatusNoContent, r.Status, string(r.Body))
 }

@@ -35,15 +35,3 @@ func (s *Server) NewOperatorClient() Client {
 func NewRemoteClient(t testing.TB, baseURL string) Client {
 	return newClient(&Server{t: t, httpClient: http.DefaultClient}, baseURL)
 }
-
-// Put sends a PUT request.
-func (c Client) Put(path string, body any) Response {
-	c.server.t.Helper()
-	return c.Send(http.MethodPut, path, body)
-}
-
-// RequireNoContent requires the status 204.
-func (r Response) RequireNoContent() {
-	r.t.Helper()
-	require.Equal(r.t, http.StatusNoContent, r.Status, string(r.Body))
-}

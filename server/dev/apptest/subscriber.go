@@ -65,3 +65,10 @@ func (s Subscriber) BuildVoucherRecharge(amountFils int64) api.PaymentIntent {
 	s.server.t.Helper()
 	return api.PaymentIntent{Type: "recharge", Method: "voucher", LineID: &s.Line.ID, VoucherCode: new(s.server.AddVoucher(amountFils))}
 }
+
+// RechargeByCard saves one of the gateway's test cards and recharges the line with it.
+func (s Subscriber) RechargeByCard(cardNumber string, amountFils int64) api.Transaction {
+	s.server.t.Helper()
+	cardID := s.AddCard(cardNumber)
+	return s.PayIntent(api.PaymentIntent{Type: "recharge", Method: "card", LineID: &s.Line.ID, AmountFils: &amountFils, SavedCardID: &cardID})
+}

@@ -46,6 +46,5 @@ func (control controller) activateService(ctx context.Context, request serviceRe
 }
 
 func (control controller) recordUsage(ctx context.Context, spec fixture.Usage) (fixture.Usage, error) {
-	spec.Msisdn = strings.TrimPrefix(spec.Msisdn, "0")
 	return spec, control.RecordUsage(ctx, spec)
 }

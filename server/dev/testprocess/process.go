@@ -74,15 +74,3 @@ func (p Process) WaitForOutput(pattern string) (submatches []string) {
 	}, waitTimeout, pollInterval)
 	return submatches
 }
-
-// WaitUntilListening waits until a loopback port accepts connections.
-func (p Process) WaitUntilListening(port string) {
-	p.t.Helper()
-	require.EventuallyWithT(p.t, func(collect *assert.CollectT) {
-		output, err := os.ReadFile(p.outputPath)
-		require.NoError(collect, err)
-		connection, err := net.Dial("tcp", "127.0.0.1:"+port)
-		require.NoError(collect, err, "output of %s:\n%s", p.Path, output)
-		assert.NoError(collect, connection.Close())
-	}, waitTimeout, pollInterval)
-}

@@ -14,7 +14,7 @@ import (
 )
 
 func changePassword(user apptest.User, currentPassword, newPassword string) apptest.Response {
-	return user.Send(http.MethodPut, "/v1/me/password", apptest.Object{"currentPassword": currentPassword, "newPassword": newPassword})
+	return user.Put("/v1/me/password", apptest.Object{"currentPassword": currentPassword, "newPassword": newPassword})
 }
 
 func TestPasswordChangeReplacesThePassword(t *testing.T) {

@@ -2,16 +2,10 @@
 package config
 
 import (
-	"errors"
-	"fmt"
 	"time"
-
-	"github.com/caarlos0/env/v11"
 
 	"sila/server/internal/secret"
 )
-
-const minSecretLength = 32
 
 // Database holds the settings that every command needs.
 type Database struct {
@@ -79,6 +73,37 @@ type CardGateway struct {
 	PendingTimeout time.Duration `env:"CARD_PENDING_TIMEOUT" envDefault:"15m"`
 }
 
+// OperatorAPI holds the settings of the private listener of `sila serve`.
+type OperatorAPI struct {
+	Address string `env:"OPERATOR_ADDRESS" envDefault:"127.0.0.1:8081"`
+	// Keys are all valid at once, so that a key can be rotated without downtime.
+	Keys []string `env:"OPERATOR_API_KEYS,notEmpty"`
+}
+
+// Ordering holds the settings of the operator's TMF622 product ordering API.
+type Ordering struct {
+	URL            string        `env:"ORDERING_URL,notEmpty"` // Without the trailing /productOrder.
+	APIKey         string        `env:"ORDERING_API_KEY,notEmpty"`
+	RequestTimeout time.Duration `env:"ORDERING_TIMEOUT" envDefault:"8s"`
+	PendingTimeout time.Duration `env:"ORDER_PENDING_TIMEOUT" envDefault:"24h"`
+}
+
+// OperatorWebhook holds the settings of the endpoint that receives transactions and notifications.
+type OperatorWebhook struct {
+	URL            string        `env:"OPERATOR_WEBHOOK_URL,notEmpty"`
+	Secret         secret.Key    `env:"OPERATOR_WEBHOOK_SECRET,notEmpty"`
+	RequestTimeout time.Duration `env:"OPERATOR_WEBHOOK_TIMEOUT" envDefault:"8s"`
+}
+
+// ObjectStore holds the settings of the S3 bucket for invoice PDFs.
+type ObjectStore struct {
+	Endpoint        string `env:"S3_ENDPOINT"` // Empty for AWS.
+	Region          string `env:"S3_REGION,notEmpty"`
+	Bucket          string `env:"S3_BUCKET,notEmpty"`
+	AccessKeyID     string `env:"S3_ACCESS_KEY_ID,notEmpty"`
+	SecretAccessKey string `env:"S3_SECRET_ACCESS_KEY,notEmpty"`
+}
+
 // Limits holds the request limits.
 type Limits struct {
 	SignInFailuresPer15Minutes int `env:"LIMIT_SIGN_IN_FAILURES_PER_15_MINUTES" envDefault:"10"`
@@ -95,24 +120,4 @@ type Worker struct {
 	Concurrency    int           `env:"WORKER_CONCURRENCY" envDefault:"16"`
 	OutboxLease    time.Duration `env:"OUTBOX_LEASE" envDefault:"30s"`
 	MetricsAddress string        `env:"WORKER_METRICS_ADDRESS" envDefault:"127.0.0.1:8082"`
-}
-
-// Parse reads the settings from environment and rejects a missing value or a short secret.
-func Parse(environment map[string]string) (Config, error) {
-	settings, err := env.ParseAsWithOptions[Config](env.Options{Environment: environment})
-	if err != nil {
-		return Config{}, err
-	}
-	secrets := map[string]secret.Key{
-		"SESSION_SECRET":              settings.SessionSecret,
-		"HASH_SECRET":                 settings.HashSecret,
-		"CARD_GATEWAY_WEBHOOK_SECRET": settings.CardGateway.WebhookSecret,
-		"OPERATOR_WEBHOOK_SECRET":     settings.Webhook.Secret,
-	}
-	for name, value := range secrets {
-		if len(value) < minSecretLength {
-			return Config{}, fmt.Errorf("%s has %d bytes, expected at least %d", name, len(value), minSecretLength)
-		}
-	}
-	return settings, errors.Join(settings.OperatorAPI.checkKeys(), settings.App.checkMinimumVersion())
 }

@@ -9,6 +9,8 @@ import (
 
 	"github.com/samber/lo"
 	"golang.org/x/text/unicode/norm"
+
+	"sila/server/internal/usertext"
 )
 
 var scientificPattern = regexp.MustCompile(`^\d([.,]\d+)?[eE][-+]\d\d$`)
@@ -52,7 +54,7 @@ func (r *Row) GetText(column string) string {
 
 // GetCode returns an identifier with ASCII digits. Its case is significant.
 func (r *Row) GetCode(column string) string {
-	code := toASCII(r.GetText(column))
+	code := usertext.ToASCII(r.GetText(column))
 	if scientificPattern.MatchString(code) {
 		r.RejectCell(column, errors.New("is in scientific notation, which loses digits: format the column as text and enter it again"))
 	}

@@ -4,7 +4,7 @@ import (
 	"strings"
 	"unicode"
 
-	"golang.org/x/text/unicode/norm"
+	"sila/server/internal/usertext"
 )
 
 // trimCell removes the spaces and invisible formatting characters around a value.
@@ -24,32 +24,7 @@ func toColumnKey(header string) string {
 	}, header)
 }
 
-// toASCII converts Arabic-Indic and Persian digits, Arabic number separators, full-width forms,
-// dashes and spaces to ASCII, and drops direction marks. Other characters stay as they are.
-func toASCII(text string) string {
-	return strings.Map(func(character rune) rune {
-		switch {
-		case character >= '٠' && character <= '٩':
-			return character - '٠' + '0'
-		case character >= '۰' && character <= '۹':
-			return character - '۰' + '0'
-		case character == '٫':
-			return '.'
-		case character == '٬':
-			return ','
-		case unicode.Is(unicode.Dash, character):
-			return '-'
-		case unicode.IsSpace(character):
-			return ' '
-		case unicode.Is(unicode.Cf, character):
-			return -1
-		default:
-			return character
-		}
-	}, norm.NFKC.String(text))
-}
-
 // toEnumValue converts "SIM swap" to "sim_swap".
 func toEnumValue(text string) string {
-	return strings.Join(strings.Fields(strings.ToLower(toASCII(text))), "_")
+	return strings.Join(strings.Fields(strings.ToLower(usertext.ToASCII(text))), "_")
 }

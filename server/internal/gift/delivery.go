@@ -74,9 +74,9 @@ func deliverDataBundle(ctx context.Context, received *ledger.Journal, giftID uui
 // billed, or if the plan's price changed while the order was open.
 func deliverPlanPeriod(ctx context.Context, received *ledger.Journal) error {
 	recipient := received.Subscription
-	plan, err := received.Tx.GetPlan(ctx, recipient.PlanCode)
+	plan, err := line.GetPlan(ctx, received.Tx, recipient)
 	if err != nil {
-		return fmt.Errorf("get plan %q: %w", recipient.PlanCode, err)
+		return err
 	}
 	if recipient.LineType.IsBilled() || plan.PriceFils != received.Transaction.AmountFils {
 		return received.PostCredit(ctx, postgres.LedgerAccountGiftClearing)

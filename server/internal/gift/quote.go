@@ -8,6 +8,7 @@ import (
 
 	"sila/server/internal/calendar"
 	"sila/server/internal/i18n"
+	"sila/server/internal/line"
 	"sila/server/internal/payment"
 	"sila/server/internal/postgres"
 	"sila/server/internal/problem"
@@ -132,9 +133,9 @@ func getAmountFils(ctx context.Context, tx *postgres.Tx, input payment.QuoteInpu
 		}
 		return amountFils, nil
 	case postgres.GiftTypeSubscription:
-		plan, err := tx.GetPlan(ctx, input.Target.PlanCode)
+		plan, err := line.GetPlan(ctx, tx, input.Target.Subscription)
 		if err != nil {
-			return 0, fmt.Errorf("get plan %q: %w", input.Target.PlanCode, err)
+			return 0, err
 		}
 		if plan.PriceFils == 0 {
 			return 0, errRecipientIneligible

@@ -4,15 +4,16 @@ import (
 	"regexp"
 	"strconv"
 	"strings"
-	"unicode"
 
 	"github.com/samber/lo"
+
+	"sila/server/internal/usertext"
 )
 
 var (
-	amountDecorationPattern = regexp.MustCompile(`^[+\-−]|JO?D|د\.?[أا]|دينار|دنانير|\s`)
+	amountDecorationPattern = regexp.MustCompile(`^[+-]|JO?D|د\.?[أا]|دينار|دنانير|\s`)
 	amountPattern           = regexp.MustCompile(`^(\d{0,6})(?:\.(\d{0,3}))?$`)
-	separatorPattern        = regexp.MustCompile(`^TEL:|%2B|[\s\p{Pd}()./#+]`)
+	separatorPattern        = regexp.MustCompile(`^TEL:|%2B|[\s()./#+-]`)
 	countryCodePattern      = regexp.MustCompile(`^(?:00)?9620?(7\d+)$`)
 	fullReferencePattern    = regexp.MustCompile(`(?:SL|^)([2-9A-KM-Z]{4})([2-9A-KM-Z]{4})$`)
 	// Shorter runs of digits are amounts only, since most numbers and references contain them.
@@ -60,22 +61,6 @@ func parseAmountFils(text string) *int64 {
 
 // normalizeSearch converts digits, marks and spaces to ASCII and letters to upper case.
 func normalizeSearch(text string) string {
-	return strings.TrimSpace(strings.Map(func(character rune) rune {
-		switch {
-		case character >= '٠' && character <= '٩':
-			return '0' + character - '٠'
-		case character >= '۰' && character <= '۹':
-			return '0' + character - '۰'
-		case character == '٫':
-			return '.'
-		case character == '،' || character == '٬':
-			return ','
-		case unicode.IsSpace(character):
-			return ' '
-		case unicode.Is(unicode.Cf, character): // Direction marks in pasted text.
-			return -1
-		default:
-			return unicode.ToUpper(character)
-		}
-	}, text))
+	text = strings.ReplaceAll(usertext.ToASCII(text), "،", ",")
+	return strings.ToUpper(strings.TrimSpace(text))
 }

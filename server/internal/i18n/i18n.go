@@ -3,7 +3,6 @@ package i18n
 
 import (
 	"embed"
-	"fmt"
 	"io/fs"
 	"log/slog"
 
@@ -83,17 +82,4 @@ func Translate(lang Language, messageID string, params Params) string {
 // TranslateAll renders messageID in both languages.
 func TranslateAll(messageID string, params Params) Text {
 	return Text{Ar: Translate(Arabic, messageID, params), En: Translate(English, messageID, params)}
-}
-
-// FormatFils formats an amount as JOD with three decimals.
-func FormatFils(fils int64) string {
-	if fils < 0 {
-		return "-" + FormatFils(-fils)
-	}
-	return fmt.Sprintf("%d.%03d", fils/1000, fils%1000)
-}
-
-// FormatMsisdn formats a number as it is dialled. It has no spaces, so Arabic text keeps its order.
-func FormatMsisdn(msisdn string) string {
-	return "0" + msisdn
 }

@@ -82,7 +82,7 @@ func ingestInvoiceRows(ctx context.Context, tx *postgres.Tx, invoices *invoice.S
 	for _, invoiceRows := range lo.PartitionBy(rows, func(row invoiceRow) string { return row.header.Number }) {
 		input := invoiceRows[0].header
 		input.Items = lo.Map(invoiceRows, func(row invoiceRow, _ int) invoice.Item { return row.item })
-		_, _, err := invoices.IngestInvoice(ctx, tx, input)
+		_, err := invoices.IngestInvoice(ctx, tx, input)
 		if refusal, isRefusal := problem.As(err); isRefusal {
 			return validation.NewError(firstRowIndex, "number", cmp.Or(refusal.Cause, refusal.Code))
 		}

@@ -1,7 +1,6 @@
 package invoice_test
 
 import (
-	"net/url"
 	"testing"
 	"time"
 
@@ -16,7 +15,7 @@ import (
 )
 
 func completeCardPage(server *apptest.Server, transaction api.Transaction) {
-	server.SubmitCardPage(transaction.ActionURL, url.Values{"number": {gateway.ApprovedCard}, "expiry": {"08/30"}})
+	server.EnterCard(transaction.ActionURL, gateway.ApprovedCard)
 	server.RunJobsAfter(2 * time.Second)
 }
 

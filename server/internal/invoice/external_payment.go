@@ -10,6 +10,7 @@ import (
 
 	"sila/server/internal/i18n"
 	"sila/server/internal/ledger"
+	"sila/server/internal/line"
 	"sila/server/internal/notification"
 	"sila/server/internal/postgres"
 	"sila/server/internal/problem"
@@ -32,26 +33,25 @@ type ExternalPayment struct {
 
 // RecordExternalPayment applies input once per ExternalID. It is a bill payment on a billed line
 // and a recharge on any other, and its excess becomes credit.
-func (s *Service) RecordExternalPayment(ctx context.Context, tx *postgres.Tx, input ExternalPayment) (transaction postgres.Transaction, isNew bool, err error) {
+func (s *Service) RecordExternalPayment(ctx context.Context, tx *postgres.Tx, input ExternalPayment) (transaction postgres.Transaction, err error) {
 	if input.AmountFils <= 0 {
-		return transaction, false, problem.NewMalformed(fmt.Sprintf("amountFils is %d, expected at least 1", input.AmountFils))
+		return transaction, problem.NewMalformed(fmt.Sprintf("amountFils is %d, expected at least 1", input.AmountFils))
 	}
-	subscription, err := lockSubscription(ctx, tx, input.ExternalSubscriptionID)
+	subscription, err := line.LockSubscriptionByExternalID(ctx, tx, input.ExternalSubscriptionID)
 	if err != nil {
-		return transaction, false, err
+		return transaction, err
 	}
 	sourceKey := "external_payment:" + input.ExternalID
 	transaction, err = tx.GetTransactionBySourceKey(ctx, sourceKey)
 	switch {
 	case postgres.IsNoRows(err):
-		transaction, err = s.postExternalPayment(ctx, tx, subscription, sourceKey, input)
-		return transaction, true, err
+		return s.postExternalPayment(ctx, tx, subscription, sourceKey, input)
 	case err != nil:
-		return transaction, false, fmt.Errorf("get external payment %q: %w", input.ExternalID, err)
+		return transaction, fmt.Errorf("get external payment %q: %w", input.ExternalID, err)
 	case transaction.SubscriptionID != subscription.ID || transaction.AmountFils != input.AmountFils:
-		return transaction, false, errExternalPaymentReused.WithCause(fmt.Sprintf("payment %q has another subscription or amount", input.ExternalID))
+		return transaction, errExternalPaymentReused.WithCause(fmt.Sprintf("payment %q has another subscription or amount", input.ExternalID))
 	default:
-		return transaction, false, nil
+		return transaction, nil
 	}
 }
 
@@ -105,7 +105,7 @@ func (s *Service) notifyExternalPayment(ctx context.Context, tx *postgres.Tx, tr
 		Subject:        transaction.ID.String(),
 		Category:       postgres.NotificationCategoryPayments,
 		SubscriptionID: transaction.SubscriptionID,
-		Link:           "/transactions/" + transaction.ID.String(),
+		Link:           notification.BuildTransactionLink(transaction.ID),
 		Params:         i18n.Params{"Amount": i18n.FormatFils(transaction.AmountFils), "Number": i18n.FormatMsisdn(transaction.TargetMsisdn)},
 	})
 }

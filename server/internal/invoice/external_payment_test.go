@@ -22,7 +22,7 @@ func (s subscriber) recordPayment(t *testing.T, input invoice.ExternalPayment) e
 			return err
 		}
 		input.ExternalID, input.ExternalSubscriptionID = "PAY-1", subscription.ExternalID
-		_, _, err = s.server.App.Invoices.RecordExternalPayment(t.Context(), tx, input)
+		_, err = s.server.App.Invoices.RecordExternalPayment(t.Context(), tx, input)
 		return err
 	})
 }

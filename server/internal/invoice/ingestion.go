@@ -12,6 +12,7 @@ import (
 	"sila/server/internal/events"
 	"sila/server/internal/i18n"
 	"sila/server/internal/ledger"
+	"sila/server/internal/line"
 	"sila/server/internal/notification"
 	"sila/server/internal/postgres"
 	"sila/server/internal/problem"
@@ -37,39 +38,40 @@ type Input struct {
 // IngestInvoice creates or corrects an invoice and pays it from the subscription's credit. The same
 // input again changes nothing. Once the invoice has payments, only its dates can change. The caller
 // rolls tx back on any error.
-func (s *Service) IngestInvoice(ctx context.Context, tx *postgres.Tx, input Input) (invoice postgres.Invoice, isNew bool, err error) {
-	subscription, err := lockSubscription(ctx, tx, input.ExternalSubscriptionID)
+func (s *Service) IngestInvoice(ctx context.Context, tx *postgres.Tx, input Input) (invoice postgres.Invoice, err error) {
+	subscription, err := line.LockSubscriptionByExternalID(ctx, tx, input.ExternalSubscriptionID)
 	if err != nil {
-		return invoice, false, err
+		return invoice, err
 	}
 	if err := validateInput(input, subscription); err != nil {
-		return invoice, false, errInvoiceInvalid.WithCause(err.Error())
+		return invoice, errInvoiceInvalid.WithCause(err.Error())
 	}
-	if invoice, isNew, err = s.upsertInvoice(ctx, tx, subscription.ID, input); err != nil {
-		return invoice, false, err
+	invoice, isNew, err := s.upsertInvoice(ctx, tx, subscription.ID, input)
+	if err != nil {
+		return invoice, err
 	}
 	storedItems, err := listItems(ctx, tx.Queries, invoice.ID)
 	if err != nil {
-		return invoice, false, err
+		return invoice, err
 	}
 	if !slices.Equal(storedItems, input.Items) {
 		if err := replaceItems(ctx, tx, invoice, input.Items); err != nil {
-			return invoice, false, err
+			return invoice, err
 		}
 		if invoice, err = tx.SetInvoiceAmount(ctx, invoice.ID, input.AmountFils); err != nil {
-			return invoice, false, fmt.Errorf("set amount of invoice %q: %w", input.Number, err)
+			return invoice, fmt.Errorf("set amount of invoice %q: %w", input.Number, err)
 		}
 		if invoice, err = s.applyCredit(ctx, tx, subscription, invoice); err != nil {
-			return invoice, false, err
+			return invoice, err
 		}
 	}
 	// An invoice that arrives after its due date is imported history, not news.
 	if isNew && !invoice.DueDate.Before(calendar.ToDate(s.Now())) {
 		if err := s.Notifications.NotifyLinkedUser(ctx, tx, buildIssueNotification(subscription, invoice)); err != nil {
-			return invoice, false, err
+			return invoice, err
 		}
 	}
-	return invoice, isNew, s.Notifications.PublishToLinkedUser(ctx, tx, subscription.ID, events.Lines, events.Invoices)
+	return invoice, s.Notifications.PublishToLinkedUser(ctx, tx, subscription.ID, events.Lines, events.Invoices)
 }
 
 func validateInput(input Input, subscription postgres.Subscription) error {
@@ -175,7 +177,7 @@ func buildIssueNotification(subscription postgres.Subscription, invoice postgres
 		Subject:        invoice.ID.String(),
 		Category:       postgres.NotificationCategoryBills,
 		SubscriptionID: subscription.ID,
-		Link:           "/invoices/" + invoice.ID.String(),
+		Link:           notification.BuildInvoiceLink(invoice.ID),
 		Params: i18n.Params{
 			"Title":   formatTitle(invoice),
 			"Amount":  i18n.FormatFils(invoice.RemainingFils()),

@@ -22,7 +22,7 @@ func (s subscriber) buildInput(t *testing.T, amountFils int64) invoice.Input {
 
 func ingestInvoice(t *testing.T, server *apptest.Server, input invoice.Input) error {
 	return server.App.DB.RunInTransaction(t.Context(), func(tx *postgres.Tx) error {
-		_, _, err := server.App.Invoices.IngestInvoice(t.Context(), tx, input)
+		_, err := server.App.Invoices.IngestInvoice(t.Context(), tx, input)
 		return err
 	})
 }

@@ -13,7 +13,6 @@ import (
 	"sila/server/internal/notification"
 	"sila/server/internal/payment"
 	"sila/server/internal/postgres"
-	"sila/server/internal/problem"
 )
 
 // ObjectStore keeps the operator's PDFs.
@@ -54,19 +53,7 @@ func listItems(ctx context.Context, queries *postgres.Queries, invoiceID uuid.UU
 	}), nil
 }
 
-func lockSubscription(ctx context.Context, tx *postgres.Tx, externalID string) (postgres.Subscription, error) {
-	subscription, err := tx.LockSubscriptionByExternalID(ctx, externalID)
-	if postgres.IsNoRows(err) {
-		return subscription, problem.ErrNotFound.WithCause(fmt.Sprintf("unknown externalSubscriptionId %q", externalID))
-	}
-	if err != nil {
-		return subscription, fmt.Errorf("lock subscription %q: %w", externalID, err)
-	}
-	return subscription, nil
-}
-
 // formatTitle names the month in which the invoice's period starts, such as "December 2026 bill".
 func formatTitle(invoice postgres.Invoice) i18n.Text {
-	year, month, _ := invoice.PeriodStart.Date()
-	return i18n.TranslateAll(fmt.Sprintf("invoice.title.%d", month), i18n.Params{"Year": year})
+	return i18n.TranslateAll("invoice.title", i18n.Params{"Month": i18n.FormatMonth(invoice.PeriodStart), "Year": invoice.PeriodStart.Year()})
 }

@@ -49,7 +49,7 @@ func (s *Service) GetDetail(ctx context.Context, userID, lineID uuid.UUID) (Deta
 		return Detail{}, fmt.Errorf("list daily usage of line %s: %w", lineID, err)
 	}
 	return Detail{
-		PlanAllowances: ListAllowances(summary.Plan),
+		PlanAllowances: listAllowances(summary.Plan),
 		Bundles:        bundles,
 		DailyUsage:     buildDailyUsage(totals, startDate),
 		Services:       services,

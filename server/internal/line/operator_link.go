@@ -26,7 +26,7 @@ func (s *Service) LinkWithoutCode(ctx context.Context, externalID, email string)
 		if err != nil {
 			return fmt.Errorf("lock user by email: %w", err)
 		}
-		subscription, err := lockSubscriptionByExternalID(ctx, tx, externalID)
+		subscription, err := LockSubscriptionByExternalID(ctx, tx, externalID)
 		if err != nil {
 			return err
 		}
@@ -40,7 +40,7 @@ func (s *Service) LinkWithoutCode(ctx context.Context, externalID, email string)
 // ReleaseLink removes the subscription from the account that has linked it, if any.
 func (s *Service) ReleaseLink(ctx context.Context, externalID string) error {
 	return s.DB.RunInTransaction(ctx, func(tx *postgres.Tx) error {
-		subscription, err := lockSubscriptionByExternalID(ctx, tx, externalID)
+		subscription, err := LockSubscriptionByExternalID(ctx, tx, externalID)
 		if err != nil {
 			return err
 		}

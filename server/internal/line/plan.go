@@ -53,6 +53,15 @@ func checkPlan(c *validation.Checker, plan postgres.Plan) {
 	c.RequireNonNegative("dataMB", lo.FromPtr(plan.DataMB))
 }
 
+// GetPlan returns the plan of subscription.
+func GetPlan(ctx context.Context, tx *postgres.Tx, subscription postgres.Subscription) (postgres.Plan, error) {
+	plan, err := tx.GetPlan(ctx, subscription.PlanCode)
+	if err != nil {
+		return plan, fmt.Errorf("get plan %q: %w", subscription.PlanCode, err)
+	}
+	return plan, nil
+}
+
 func getPlansByCode(ctx context.Context, tx *postgres.Tx) (map[string]postgres.Plan, error) {
 	plans, err := tx.ListPlans(ctx)
 	if err != nil {
@@ -61,8 +70,8 @@ func getPlansByCode(ctx context.Context, tx *postgres.Tx) (map[string]postgres.P
 	return lo.KeyBy(plans, func(plan postgres.Plan) string { return plan.Code }), nil
 }
 
-// ListAllowances returns the unit kinds that plan includes.
-func ListAllowances(plan postgres.Plan) []Allowance {
+// listAllowances returns the unit kinds that plan includes.
+func listAllowances(plan postgres.Plan) []Allowance {
 	allowances := []Allowance{
 		{Kind: postgres.UnitKindData, IsUnlimited: plan.DataMB == nil, Total: lo.FromPtr(plan.DataMB)},
 		{Kind: postgres.UnitKindMinutes, IsUnlimited: plan.Minutes == nil, Total: lo.FromPtr(plan.Minutes)},
@@ -71,8 +80,8 @@ func ListAllowances(plan postgres.Plan) []Allowance {
 	return lo.Filter(allowances, func(allowance Allowance, _ int) bool { return allowance.IsUnlimited || allowance.Total > 0 })
 }
 
-// AddPlanBundles gives the subscription one bundle for each allowance of plan.
-func AddPlanBundles(ctx context.Context, tx *postgres.Tx, subscriptionID uuid.UUID, plan postgres.Plan, startsAt, expiresAt time.Time) error {
+// addPlanBundles gives the subscription one bundle for each allowance of plan.
+func addPlanBundles(ctx context.Context, tx *postgres.Tx, subscriptionID uuid.UUID, plan postgres.Plan, startsAt, expiresAt time.Time) error {
 	if _, err := tx.InsertBundles(ctx, buildPlanBundles(subscriptionID, plan, startsAt, expiresAt)); err != nil {
 		return fmt.Errorf("insert bundles of plan %q on subscription %s: %w", plan.Code, subscriptionID, err)
 	}
@@ -80,7 +89,7 @@ func AddPlanBundles(ctx context.Context, tx *postgres.Tx, subscriptionID uuid.UU
 }
 
 func buildPlanBundles(subscriptionID uuid.UUID, plan postgres.Plan, startsAt, expiresAt time.Time) []postgres.InsertBundlesParams {
-	return lo.Map(ListAllowances(plan), func(allowance Allowance, _ int) postgres.InsertBundlesParams {
+	return lo.Map(listAllowances(plan), func(allowance Allowance, _ int) postgres.InsertBundlesParams {
 		return postgres.InsertBundlesParams{
 			ID:             postgres.NewID(),
 			SubscriptionID: subscriptionID,

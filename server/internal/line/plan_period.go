@@ -25,7 +25,7 @@ func ExtendSubscription(ctx context.Context, tx *postgres.Tx, subscription postg
 	if err := tx.SetSubscriptionExpiryDate(ctx, subscription.ID, &expiryDate); err != nil {
 		return time.Time{}, fmt.Errorf("extend subscription %s: %w", subscription.ID, err)
 	}
-	return expiryDate, AddPlanBundles(ctx, tx, subscription.ID, plan, now, calendar.EndOfDay(expiryDate))
+	return expiryDate, addPlanBundles(ctx, tx, subscription.ID, plan, now, calendar.EndOfDay(expiryDate))
 }
 
 // ShortenSubscription removes the last period of plan, with its bundles, from a locked subscription.
@@ -74,5 +74,5 @@ func startBillingPeriod(ctx context.Context, tx *postgres.Tx, ended postgres.Loc
 	if err := tx.UpsertBillingPeriod(ctx, ended.SubscriptionID, endDate); err != nil {
 		return fmt.Errorf("store billing period of subscription %s: %w", ended.SubscriptionID, err)
 	}
-	return AddPlanBundles(ctx, tx, ended.SubscriptionID, ended.Plan, calendar.EndOfDay(previousEndDate), calendar.EndOfDay(endDate))
+	return addPlanBundles(ctx, tx, ended.SubscriptionID, ended.Plan, calendar.EndOfDay(previousEndDate), calendar.EndOfDay(endDate))
 }

@@ -57,7 +57,7 @@ func CreateSubscription(ctx context.Context, tx *postgres.Tx, input Subscription
 	if _, err := saveSubscriptions(ctx, tx, []SubscriptionInput{input}, now); err != nil {
 		return postgres.Subscription{}, err
 	}
-	return lockSubscriptionByExternalID(ctx, tx, input.ExternalID)
+	return LockSubscriptionByExternalID(ctx, tx, input.ExternalID)
 }
 
 func saveSubscriptions(ctx context.Context, tx *postgres.Tx, inputs []SubscriptionInput, now time.Time) (affectedUserIDs []uuid.UUID, err error) {
@@ -158,7 +158,8 @@ func hasChanged(stored postgres.Subscription, input SubscriptionInput) bool {
 		stored.PayLaterEligible != input.PayLaterEligible
 }
 
-func lockSubscriptionByExternalID(ctx context.Context, tx *postgres.Tx, externalID string) (postgres.Subscription, error) {
+// LockSubscriptionByExternalID locks a subscription, and refuses an unknown externalID.
+func LockSubscriptionByExternalID(ctx context.Context, tx *postgres.Tx, externalID string) (postgres.Subscription, error) {
 	subscription, err := tx.LockSubscriptionByExternalID(ctx, externalID)
 	return subscription, describeLookupError(err, externalID)
 }

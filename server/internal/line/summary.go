@@ -25,9 +25,6 @@ const (
 	StatusExpired   Status = "expired"
 )
 
-// UnitKinds lists the kinds of unit in display order.
-var UnitKinds = []postgres.UnitKind{postgres.UnitKindData, postgres.UnitKindMinutes, postgres.UnitKindSMS}
-
 // Summary is a line with the figures that Home shows.
 type Summary struct {
 	Line            postgres.Line
@@ -118,7 +115,7 @@ func (summary *Summary) addOpenInvoice(invoice postgres.Invoice, today time.Time
 
 // sumBundles expects bundles in order of expiry.
 func sumBundles(bundles []postgres.ListLineBundlesRow) []UnitBalance {
-	return lo.Map(UnitKinds, func(kind postgres.UnitKind, _ int) UnitBalance {
+	return lo.Map(postgres.UnitKinds, func(kind postgres.UnitKind, _ int) UnitBalance {
 		balance := UnitBalance{Kind: kind}
 		for _, bundle := range bundles {
 			if bundle.Kind == kind {

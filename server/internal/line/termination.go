@@ -12,7 +12,7 @@ import (
 // TerminateSubscription ends a subscription and returns what it held. A second call returns the same.
 func (s *Service) TerminateSubscription(ctx context.Context, externalID string) (closing ledger.Amounts, err error) {
 	err = s.DB.RunInTransaction(ctx, func(tx *postgres.Tx) error {
-		subscription, err := lockSubscriptionByExternalID(ctx, tx, externalID)
+		subscription, err := LockSubscriptionByExternalID(ctx, tx, externalID)
 		if err != nil {
 			return err
 		}
@@ -26,7 +26,7 @@ func (s *Service) TerminateSubscription(ctx context.Context, externalID string) 
 // returns what the terminated subscription held.
 func (s *Service) ReassignNumber(ctx context.Context, externalID string, successor SubscriptionInput) (closing ledger.Amounts, err error) {
 	err = s.DB.RunInTransaction(ctx, func(tx *postgres.Tx) error {
-		subscription, err := lockSubscriptionByExternalID(ctx, tx, externalID)
+		subscription, err := LockSubscriptionByExternalID(ctx, tx, externalID)
 		if err != nil {
 			return err
 		}

@@ -9,7 +9,6 @@ import (
 	"github.com/samber/lo"
 	"github.com/stretchr/testify/assert"
 
-	"sila/server/api"
 	"sila/server/dev/apptest"
 	"sila/server/dev/fixture"
 	"sila/server/dev/simulator/gateway"
@@ -27,13 +26,6 @@ func readSample(operator apptest.Client, series string) float64 {
 	return 0
 }
 
-func rechargeByCard(server *apptest.Server, cardNumber string) {
-	subscriber := server.AddSubscriber(fixture.Subscription{})
-	subscriber.PayIntent(api.PaymentIntent{
-		Type: "recharge", Method: "card", LineID: &subscriber.Line.ID, AmountFils: new(int64(5000)), SavedCardID: new(subscriber.AddCard(cardNumber)),
-	})
-}
-
 func TestPaymentIsCountedOnceByOutcome(t *testing.T) {
 	server := apptest.StartServer(t)
 	operator := server.NewOperatorClient()
@@ -41,7 +33,7 @@ func TestPaymentIsCountedOnceByOutcome(t *testing.T) {
 		series := `sila_transactions_total{method="card",outcome="` + outcome + `",type="recharge"}`
 		countBefore := readSample(operator, series)
 
-		rechargeByCard(server, cardNumber)
+		server.AddSubscriber(fixture.Subscription{}).RechargeByCard(cardNumber, 5000)
 		server.RunJobsAfter(time.Minute)
 
 		assert.Equal(t, countBefore+1, readSample(operator, series), series)
@@ -64,7 +56,7 @@ func TestBacklogAgesGrowUntilTheWorkIsDone(t *testing.T) {
 	for _, series := range []string{"sila_oldest_pending_payment_age_seconds", "sila_oldest_outbox_message_age_seconds"} {
 		server := apptest.StartServer(t)
 		operator := server.NewOperatorClient()
-		rechargeByCard(server, gateway.SlowCard)
+		server.AddSubscriber(fixture.Subscription{}).RechargeByCard(gateway.SlowCard, 5000)
 
 		server.Clock.AdvanceTime(2 * time.Minute)
 		assert.Equal(t, 120.0, readSample(operator, series), series)

@@ -17,7 +17,7 @@ import (
 )
 
 // listResultEmails omits the oldest email, which holds the sign-up code.
-func listResultEmails(server *apptest.Server, user subscriber) []messaging.Message {
+func listResultEmails(server *apptest.Server, user apptest.Subscriber) []messaging.Message {
 	return lo.DropRight(server.Inbox.ListMessages(user.Email), 1)
 }
 
@@ -29,7 +29,7 @@ func TestPaymentThatSettlesAfterSixtySecondsNotifiesOnceOnEachChannel(t *testing
 	t.Parallel()
 	server, user := startServerWithSubscriber(t)
 	user.RegisterPushToken("token-1")
-	transaction := user.rechargeWithCard(gateway.SlowCard)
+	transaction := user.RechargeByCard(gateway.SlowCard, 5000)
 	server.RunJobsAfter(60 * time.Second)
 	require.Empty(t, listInbox(user.User))
 
@@ -49,7 +49,7 @@ func TestPaymentThatSettlesAtOnceSendsNoEmail(t *testing.T) {
 	t.Parallel()
 	server, user := startServerWithSubscriber(t)
 
-	user.rechargeWithCard(gateway.ApprovedCard)
+	user.RechargeByCard(gateway.ApprovedCard, 5000)
 	server.RunJobsAfter(2 * time.Minute)
 
 	assert.Empty(t, listResultEmails(server, user))
@@ -58,9 +58,9 @@ func TestPaymentThatSettlesAtOnceSendsNoEmail(t *testing.T) {
 func TestLateResultIsEmailedEvenIfPaymentsAreMuted(t *testing.T) {
 	t.Parallel()
 	server, user := startServerWithSubscriber(t)
-	user.muteCategories("payments")
+	muteCategories(user, "payments")
 
-	user.rechargeWithCard(gateway.SlowCard)
+	user.RechargeByCard(gateway.SlowCard, 5000)
 	server.RunJobsAfter(2 * time.Minute)
 
 	assert.Len(t, listResultEmails(server, user), 1)
@@ -72,7 +72,7 @@ func TestPushCarriesTheDeviceTokenAndTheUsersLanguage(t *testing.T) {
 	user.RegisterPushToken("token-1")
 	user.Send(http.MethodPatch, "/v1/me", apptest.Object{"language": "ar"})
 
-	transaction := user.rechargeWithCard(gateway.DeclinedCard)
+	transaction := user.RechargeByCard(gateway.DeclinedCard, 5000)
 	server.RunJobs()
 
 	require.Len(t, listPushes(server), 1)
@@ -88,16 +88,16 @@ func TestPushCarriesTheDeviceTokenAndTheUsersLanguage(t *testing.T) {
 
 func TestPushTokenEndsWithItsSession(t *testing.T) {
 	t.Parallel()
-	cases := map[string]func(*apptest.Server, subscriber){
-		"sign-out":     func(_ *apptest.Server, user subscriber) { user.Send(http.MethodDelete, "/v1/session", nil) },
-		"idle timeout": func(server *apptest.Server, _ subscriber) { server.Clock.AdvanceTime(30 * 24 * time.Hour) },
-		"next user":    func(server *apptest.Server, _ subscriber) { server.AddUser().RegisterPushToken("token-1") },
+	cases := map[string]func(*apptest.Server, apptest.Subscriber){
+		"sign-out":     func(_ *apptest.Server, user apptest.Subscriber) { user.Send(http.MethodDelete, "/v1/session", nil) },
+		"idle timeout": func(server *apptest.Server, _ apptest.Subscriber) { server.Clock.AdvanceTime(30 * 24 * time.Hour) },
+		"next user":    func(server *apptest.Server, _ apptest.Subscriber) { server.AddUser().RegisterPushToken("token-1") },
 	}
 	for name, endSession := range cases {
 		t.Run(name, func(t *testing.T) {
 			server, user := startServerWithSubscriber(t)
 			user.RegisterPushToken("token-1")
-			user.rechargeWithCard(gateway.ApprovedCard)
+			user.RechargeByCard(gateway.ApprovedCard, 5000)
 
 			endSession(server, user)
 			server.RunJobs()
@@ -112,7 +112,7 @@ func TestPushIsRetriedAfterAWebhookOutage(t *testing.T) {
 	server, user := startServerWithSubscriber(t)
 	user.RegisterPushToken("token-1")
 	server.Webhook.SetMode(simulator.Outage)
-	user.rechargeWithCard(gateway.ApprovedCard)
+	user.RechargeByCard(gateway.ApprovedCard, 5000)
 	server.RunJobs()
 
 	server.Webhook.SetMode(simulator.Success)

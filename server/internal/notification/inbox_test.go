@@ -18,24 +18,13 @@ import (
 
 const msisdn = "790000101"
 
-// subscriber is a user with a prepaid line.
-type subscriber struct {
-	apptest.User
-	line api.Line
-}
-
-func startServerWithSubscriber(t *testing.T) (*apptest.Server, subscriber) {
+func startServerWithSubscriber(t *testing.T) (*apptest.Server, apptest.Subscriber) {
 	server := apptest.StartServer(t)
-	user := server.AddUser()
-	return server, subscriber{User: user, line: user.AddLine(fixture.Subscription{Msisdn: msisdn})}
+	return server, server.AddSubscriber(fixture.Subscription{Msisdn: msisdn})
 }
 
-func (s subscriber) rechargeWithCard(cardNumber string) api.Transaction {
-	return s.RechargeNumber(msisdn, s.AddCard(cardNumber))
-}
-
-func (s subscriber) muteCategories(categories ...string) {
-	s.Send(http.MethodPut, "/v1/me/notification-preferences", apptest.Object{"mutedCategories": categories})
+func muteCategories(user apptest.Subscriber, categories ...string) {
+	user.Put("/v1/me/notification-preferences", apptest.Object{"mutedCategories": categories})
 }
 
 func listInbox(user apptest.User) []api.Notification {
@@ -50,21 +39,21 @@ func TestPaymentResultLinksToItsTransactionAndNamesItsLine(t *testing.T) {
 	t.Parallel()
 	_, user := startServerWithSubscriber(t)
 
-	transaction := user.rechargeWithCard(gateway.ApprovedCard)
+	transaction := user.RechargeByCard(gateway.ApprovedCard, 5000)
 
 	inbox := listInbox(user.User)
 	require.Len(t, inbox, 1)
 	assert.Equal(t, api.LocalizedText{En: "Payment successful", Ar: "تم الدفع بنجاح"}, inbox[0].Title)
 	assert.Equal(t, "/transactions/"+transaction.ID.String(), inbox[0].Link)
-	assert.Equal(t, &user.line.ID, inbox[0].LineID)
+	assert.Equal(t, &user.Line.ID, inbox[0].LineID)
 }
 
 func TestInboxPagesNewestFirst(t *testing.T) {
 	t.Parallel()
 	server, user := startServerWithSubscriber(t)
-	user.rechargeWithCard(gateway.ApprovedCard)
+	user.RechargeByCard(gateway.ApprovedCard, 5000)
 	server.Clock.AdvanceTime(time.Second)
-	user.rechargeWithCard(gateway.DeclinedCard)
+	user.RechargeByCard(gateway.DeclinedCard, 5000)
 
 	firstPage := apptest.Decode[api.NotificationPage](user.Get("/v1/notifications?limit=1"))
 	secondPage := apptest.Decode[api.NotificationPage](user.Get("/v1/notifications?limit=1&cursor=" + *firstPage.NextCursor))
@@ -77,10 +66,10 @@ func TestInboxPagesNewestFirst(t *testing.T) {
 func TestReadingOneNotificationLowersTheUnreadCount(t *testing.T) {
 	t.Parallel()
 	_, user := startServerWithSubscriber(t)
-	user.rechargeWithCard(gateway.ApprovedCard)
-	user.rechargeWithCard(gateway.ApprovedCard)
+	user.RechargeByCard(gateway.ApprovedCard, 5000)
+	user.RechargeByCard(gateway.ApprovedCard, 5000)
 
-	user.Send(http.MethodPut, "/v1/notifications/"+listInbox(user.User)[0].ID.String()+"/read", nil)
+	user.Put("/v1/notifications/"+listInbox(user.User)[0].ID.String()+"/read", nil)
 
 	assert.True(t, listInbox(user.User)[0].Read)
 	assert.Equal(t, 1, user.GetHome().UnreadNotificationCount)
@@ -92,7 +81,7 @@ func TestMarkingAllAsReadAffectsOnlyThatUser(t *testing.T) {
 	payer := server.AddUser()
 	payer.RechargeNumber(msisdn, payer.AddCard(gateway.ApprovedCard))
 
-	user.Send(http.MethodPut, "/v1/me/notifications-read", nil)
+	user.Put("/v1/me/notifications-read", nil)
 
 	assert.Equal(t, 0, user.GetHome().UnreadNotificationCount)
 	assert.Equal(t, 1, payer.GetHome().UnreadNotificationCount)
@@ -101,23 +90,30 @@ func TestMarkingAllAsReadAffectsOnlyThatUser(t *testing.T) {
 func TestUnknownOrAnotherUsersNotificationIsNotFound(t *testing.T) {
 	t.Parallel()
 	server, user := startServerWithSubscriber(t)
-	user.rechargeWithCard(gateway.ApprovedCard)
+	user.RechargeByCard(gateway.ApprovedCard, 5000)
 
 	for _, id := range []uuid.UUID{listInbox(user.User)[0].ID, uuid.New()} {
-		assert.Equal(t, http.StatusNotFound, server.AddUser().Send(http.MethodPut, "/v1/notifications/"+id.String()+"/read", nil).Status)
+		assert.Equal(t, http.StatusNotFound, server.AddUser().Put("/v1/notifications/"+id.String()+"/read", nil).Status)
 	}
 }
 
-func TestOnlyAMutedCategoryCreatesNoNotification(t *testing.T) {
+func TestMutedCategoryCreatesNoNotification(t *testing.T) {
 	t.Parallel()
 	_, user := startServerWithSubscriber(t)
+	muteCategories(user, "payments")
 
-	user.muteCategories("payments")
-	user.rechargeWithCard(gateway.ApprovedCard)
+	user.RechargeByCard(gateway.ApprovedCard, 5000)
+
 	assert.Empty(t, listInbox(user.User))
+}
 
-	user.muteCategories("gifts")
-	user.rechargeWithCard(gateway.ApprovedCard)
+func TestMutingOneCategoryLeavesTheOthers(t *testing.T) {
+	t.Parallel()
+	_, user := startServerWithSubscriber(t)
+	muteCategories(user, "gifts")
+
+	user.RechargeByCard(gateway.ApprovedCard, 5000)
+
 	assert.Len(t, listInbox(user.User), 1)
 }
 
@@ -125,7 +121,7 @@ func TestPreferencesAreStoredWithoutDuplicates(t *testing.T) {
 	t.Parallel()
 	_, user := startServerWithSubscriber(t)
 
-	user.muteCategories("gifts", "usage", "gifts")
+	muteCategories(user, "gifts", "usage", "gifts")
 
 	preferences := apptest.Decode[api.NotificationPreferences](user.Get("/v1/me/notification-preferences"))
 	assert.Equal(t, []api.NotificationCategory{"gifts", "usage"}, preferences.MutedCategories)

@@ -31,37 +31,37 @@ var reminderRules = map[string]reminderRule{
 		firstDayOffset: 0,
 		lastDayOffset:  3,
 		listTargets:    listUnpaidInvoices,
-		buildLink:      buildInvoiceLink,
+		buildLink:      buildTargetInvoiceLink,
 	},
 	"bill_overdue": {
 		category:       postgres.NotificationCategoryBills,
 		firstDayOffset: -3,
 		lastDayOffset:  -1,
 		listTargets:    listUnpaidInvoices,
-		buildLink:      buildInvoiceLink,
+		buildLink:      buildTargetInvoiceLink,
 	},
 	"plan_expiring": {
 		category:       postgres.NotificationCategoryPlan,
 		firstDayOffset: 0,
 		lastDayOffset:  2,
 		listTargets:    listExpiringPlans,
-		buildLink:      buildLineLink,
+		buildLink:      buildTargetLineLink,
 	},
 	"debt_due": {
 		category:       postgres.NotificationCategoryPlan,
 		firstDayOffset: 0,
 		lastDayOffset:  1,
 		listTargets:    listDebts,
-		buildLink:      buildLineLink,
+		buildLink:      buildTargetLineLink,
 	},
 }
 
-func buildInvoiceLink(target reminderTarget) string {
-	return "/invoices/" + target.ID.String()
+func buildTargetInvoiceLink(target reminderTarget) string {
+	return BuildInvoiceLink(target.ID)
 }
 
-func buildLineLink(target reminderTarget) string {
-	return "/line?lineId=" + target.Line.ID.String()
+func buildTargetLineLink(target reminderTarget) string {
+	return BuildLineLink(target.Line.ID)
 }
 
 func listUnpaidInvoices(ctx context.Context, tx *postgres.Tx, query reminderQuery) ([]reminderTarget, error) {

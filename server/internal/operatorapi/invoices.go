@@ -23,7 +23,7 @@ func (h *Handlers) SaveInvoice(ctx context.Context, request SaveInvoiceRequestOb
 	}
 	var saved postgres.Invoice
 	err := h.DB.RunInTransaction(ctx, func(tx *postgres.Tx) (err error) {
-		saved, _, err = h.Invoices.IngestInvoice(ctx, tx, input)
+		saved, err = h.Invoices.IngestInvoice(ctx, tx, input)
 		return err
 	})
 	return SaveInvoice200JSONResponse{Number: saved.Number, AmountFils: saved.AmountFils, PaidFils: saved.PaidFils}, err

@@ -5,7 +5,6 @@ import (
 
 	"github.com/samber/lo"
 
-	"sila/server/api"
 	"sila/server/dev/apptest"
 	"sila/server/dev/fixture"
 	"sila/server/internal/operatorapi"
@@ -46,10 +45,4 @@ func (o operator) addSubscriber(overrides apptest.Object) apptest.Subscriber {
 	o.saveSubscription(overrides).RequireNoContent()
 	o.Put(subscriptionPath+"/link", apptest.Object{"email": user.Email}).RequireNoContent()
 	return apptest.Subscriber{User: user, Line: user.GetHome().Lines[0]}
-}
-
-func rechargeByCard(subscriber apptest.Subscriber, cardNumber string, amountFils int64) api.Transaction {
-	return subscriber.PayIntent(api.PaymentIntent{
-		Type: "recharge", Method: "card", LineID: &subscriber.Line.ID, AmountFils: &amountFils, SavedCardID: new(subscriber.AddCard(cardNumber)),
-	})
 }

@@ -15,7 +15,7 @@ import (
 func (h *Handlers) RecordExternalPayment(ctx context.Context, request RecordExternalPaymentRequestObject) (RecordExternalPaymentResponseObject, error) {
 	var recorded postgres.Transaction
 	err := h.DB.RunInTransaction(ctx, func(tx *postgres.Tx) (err error) {
-		recorded, _, err = h.Invoices.RecordExternalPayment(ctx, tx, toExternalPayment(*request.Body))
+		recorded, err = h.Invoices.RecordExternalPayment(ctx, tx, toExternalPayment(*request.Body))
 		return err
 	})
 	if err != nil {

@@ -103,7 +103,7 @@ func TestKnownVoucherWithAnotherAmountIsRefused(t *testing.T) {
 func TestRepeatedRefundReversesOnce(t *testing.T) {
 	t.Parallel()
 	operator := startOperator(t)
-	recharge := rechargeByCard(operator.addSubscriber(apptest.Object{"openingBalanceFils": 6000}), gateway.ApprovedCard, 5000)
+	recharge := operator.addSubscriber(apptest.Object{"openingBalanceFils": 6000}).RechargeByCard(gateway.ApprovedCard, 5000)
 
 	for range 2 {
 		refund := apptest.Decode[operatorapi.Transaction](operator.Put("/v1/transactions/"+recharge.Reference+"/refund", nil))

@@ -54,7 +54,7 @@ func TestTerminatedSubscriptionCannotBeReactivated(t *testing.T) {
 func TestNewHolderOfAReassignedNumberSeesNothingOfTheOldOne(t *testing.T) {
 	t.Parallel()
 	operator := startOperator(t)
-	oldRecharge := rechargeByCard(operator.addSubscriber(nil), gateway.ApprovedCard, 5000)
+	oldRecharge := operator.addSubscriber(nil).RechargeByCard(gateway.ApprovedCard, 5000)
 	newHolder := operator.server.AddUser()
 
 	for range 2 {

@@ -37,7 +37,7 @@ func listReferences(transactions []operatorapi.Transaction) []string {
 func TestTransactionIsFoundByItsReferenceAsTyped(t *testing.T) {
 	t.Parallel()
 	operator := startOperator(t)
-	recharge := rechargeByCard(operator.addSubscriber(nil), gateway.ApprovedCard, 5000)
+	recharge := operator.addSubscriber(nil).RechargeByCard(gateway.ApprovedCard, 5000)
 
 	for _, separator := range []string{"-", "%20", ""} {
 		typed := strings.ToLower(strings.ReplaceAll(recharge.Reference, "-", separator))
@@ -59,9 +59,9 @@ func TestSettlementTotalsCountOnlyMoneyThatMoved(t *testing.T) {
 	subscriber := operator.addSubscriber(apptest.Object{"openingBalanceFils": 9000})
 	subscriber.PayIntent(subscriber.BuildRenewal())
 	subscriber.PayIntent(subscriber.BuildVoucherRecharge(1000))
-	rechargeByCard(subscriber, gateway.DeclinedCard, 20_000)
-	rechargeByCard(subscriber, gateway.ApprovedCard, 5000)
-	operator.Put("/v1/transactions/"+rechargeByCard(subscriber, gateway.ApprovedCard, 2000).Reference+"/refund", nil)
+	subscriber.RechargeByCard(gateway.DeclinedCard, 20_000)
+	subscriber.RechargeByCard(gateway.ApprovedCard, 5000)
+	operator.Put("/v1/transactions/"+subscriber.RechargeByCard(gateway.ApprovedCard, 2000).Reference+"/refund", nil)
 	operator.server.RunJobs()
 
 	assert.Equal(t, []operatorapi.SettlementTotal{
@@ -75,9 +75,9 @@ func TestSettlementDayEndsAtMidnightInAmman(t *testing.T) {
 	operator := startOperator(t)
 	subscriber := operator.addSubscriber(nil)
 	operator.server.Clock.AdvanceTime(12*time.Hour - time.Second)
-	beforeMidnight := rechargeByCard(subscriber, gateway.ApprovedCard, 1000)
+	beforeMidnight := subscriber.RechargeByCard(gateway.ApprovedCard, 1000)
 	operator.server.Clock.AdvanceTime(time.Second)
-	atMidnight := rechargeByCard(subscriber, gateway.ApprovedCard, 2000)
+	atMidnight := subscriber.RechargeByCard(gateway.ApprovedCard, 2000)
 
 	assert.Equal(t, []string{beforeMidnight.Reference}, listReferences(operator.getReport("2027-01-09").Transactions))
 	assert.Equal(t, []string{atMidnight.Reference}, listReferences(operator.getReport("2027-01-10").Transactions))
@@ -87,7 +87,7 @@ func TestSettlementPagesListEachTransactionOnce(t *testing.T) {
 	t.Parallel()
 	operator := startOperator(t)
 	subscriber := operator.addSubscriber(nil)
-	references := lo.Times(3, func(int) string { return rechargeByCard(subscriber, gateway.ApprovedCard, 1000).Reference })
+	references := lo.Times(3, func(int) string { return subscriber.RechargeByCard(gateway.ApprovedCard, 1000).Reference })
 
 	firstPage := operator.getReport("2027-01-09?limit=2")
 	lastPage := operator.getReport("2027-01-09?limit=2&cursor=" + *firstPage.NextCursor)

@@ -19,7 +19,7 @@ func listSavedCards(user apptest.User) []api.SavedCard {
 }
 
 func setDefaultCard(user apptest.User, cardID uuid.UUID) apptest.Response {
-	return user.Send(http.MethodPut, "/v1/cards/"+cardID.String()+"/default", nil)
+	return user.Put("/v1/cards/"+cardID.String()+"/default", nil)
 }
 
 func removeCard(user apptest.User, cardID uuid.UUID) apptest.Response {

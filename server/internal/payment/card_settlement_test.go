@@ -26,10 +26,6 @@ func (p payer) cancelPayment(transaction api.Transaction) api.Transaction {
 	return apptest.Decode[api.Transaction](p.Post("/v1/transactions/"+transaction.ID.String()+"/cancellation", nil))
 }
 
-func enterCard(server *apptest.Server, transaction api.Transaction, cardNumber string) {
-	server.SubmitCardPage(transaction.ActionURL, url.Values{"number": {cardNumber}, "expiry": {"08/30"}})
-}
-
 func sendCallback(server *apptest.Server, key secret.Key, reference string, signedAt time.Time) apptest.Response {
 	body := []byte(`{"reference":"` + reference + `"}`)
 	return server.NewClient().WithHeader(secret.SignatureHeader, key.SignBody(body, signedAt)).Post("/webhooks/card-gateway", body)
@@ -50,7 +46,7 @@ func TestNewCardIsSavedOnlyOnRequest(t *testing.T) {
 	for saveCard, expectedCardCount := range map[bool]int{false: 1, true: 2} {
 		server, user := startServerWithPayer(t, gateway.SlowCard)
 
-		enterCard(server, user.startNewCardPayment(saveCard), gateway.ApprovedCard)
+		server.EnterCard(user.startNewCardPayment(saveCard).ActionURL, gateway.ApprovedCard)
 		server.RunJobsAfter(2 * time.Second)
 
 		require.Equal(t, 5000, user.getBalanceFils())
@@ -77,7 +73,7 @@ func TestCancelledPaymentCannotBeChargedLater(t *testing.T) {
 	transaction := user.startNewCardPayment(false)
 
 	cancelled := user.cancelPayment(transaction)
-	enterCard(server, transaction, gateway.ApprovedCard)
+	server.EnterCard(transaction.ActionURL, gateway.ApprovedCard)
 
 	assert.Equal(t, api.TransactionStatusFailed, cancelled.Status)
 	assert.Empty(t, server.Gateway.ListSucceededCharges())

@@ -2,7 +2,6 @@ package payment_test
 
 import (
 	"net/http"
-	"net/url"
 	"testing"
 	"time"
 
@@ -28,7 +27,7 @@ func startCardSetup(t *testing.T) openCardSetup {
 }
 
 func (s openCardSetup) submitCard(cardNumber string) {
-	s.server.SubmitCardPage(s.ActionURL, url.Values{"number": {cardNumber}, "expiry": {"08/30"}})
+	s.server.EnterCard(s.ActionURL, cardNumber)
 }
 
 func (s openCardSetup) requestCompletion(user apptest.User) apptest.Response {

@@ -53,7 +53,7 @@ func buildResultNotification(transaction postgres.Transaction) notification.Draf
 		Subject:        transaction.ID.String(),
 		Category:       postgres.NotificationCategoryPayments,
 		SubscriptionID: transaction.SubscriptionID,
-		Link:           "/transactions/" + transaction.ID.String(),
+		Link:           notification.BuildTransactionLink(transaction.ID),
 		Params: i18n.Params{
 			"Amount":    i18n.FormatFils(transaction.TotalFils()),
 			"Number":    i18n.FormatMsisdn(transaction.TargetMsisdn),

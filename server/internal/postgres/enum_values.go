@@ -1,6 +1,6 @@
 package postgres
 
-// The values of the enums that the operator's records use.
+// The values of the enums that the operator's records use, in display order.
 var (
 	LineTypes      = []LineType{LineTypePrepaid, LineTypePostpaid, LineType4g, LineTypeFiber}
 	UnitKinds      = []UnitKind{UnitKindData, UnitKindMinutes, UnitKindSMS}

@@ -4,7 +4,6 @@ package renewal
 
 import (
 	"context"
-	"fmt"
 	"time"
 
 	"sila/server/internal/i18n"
@@ -43,7 +42,7 @@ func (Handler) QuoteIntent(ctx context.Context, tx *postgres.Tx, input payment.Q
 	if subscription.Status == postgres.SubscriptionStatusSuspended {
 		return payment.Quote{}, payment.ErrLineSuspended
 	}
-	plan, err := getPlan(ctx, tx, subscription)
+	plan, err := line.GetPlan(ctx, tx, subscription)
 	if err != nil {
 		return payment.Quote{}, err
 	}
@@ -85,7 +84,7 @@ func (Handler) SettleTransaction(ctx context.Context, journal *ledger.Journal) e
 	if err := journal.PostTransfer(ctx, source, postgres.LedgerAccountRevenue, journal.Transaction.AmountFils); err != nil {
 		return err
 	}
-	plan, err := getPlan(ctx, journal.Tx, journal.Subscription)
+	plan, err := line.GetPlan(ctx, journal.Tx, journal.Subscription)
 	if err != nil {
 		return err
 	}
@@ -109,7 +108,7 @@ func (Handler) CompleteOrder(context.Context, *ledger.Journal) error {
 
 // FailOrder implements provisioning.OrderHandler. It removes the period and refunds its price.
 func (h Handler) FailOrder(ctx context.Context, journal *ledger.Journal, _ string) error {
-	plan, err := getPlan(ctx, journal.Tx, journal.Subscription)
+	plan, err := line.GetPlan(ctx, journal.Tx, journal.Subscription)
 	if err != nil {
 		return err
 	}
@@ -127,18 +126,10 @@ func (h Handler) FailOrder(ctx context.Context, journal *ledger.Journal, _ strin
 		Subject:        journal.Transaction.ID.String(),
 		Category:       postgres.NotificationCategoryPlan,
 		SubscriptionID: journal.Subscription.ID,
-		Link:           "/transactions/" + journal.Transaction.ID.String(),
+		Link:           notification.BuildTransactionLink(journal.Transaction.ID),
 		Params: i18n.Params{
 			"Amount": i18n.FormatFils(journal.Transaction.AmountFils),
 			"Number": i18n.FormatMsisdn(journal.Subscription.Msisdn),
 		},
 	})
-}
-
-func getPlan(ctx context.Context, tx *postgres.Tx, subscription postgres.Subscription) (postgres.Plan, error) {
-	plan, err := tx.GetPlan(ctx, subscription.PlanCode)
-	if err != nil {
-		return plan, fmt.Errorf("get plan %q: %w", subscription.PlanCode, err)
-	}
-	return plan, nil
 }

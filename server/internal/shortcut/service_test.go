@@ -1,7 +1,6 @@
 package shortcut_test
 
 import (
-	"net/http"
 	"testing"
 
 	"github.com/samber/lo"
@@ -18,7 +17,7 @@ func buildShortcuts(actionKeys ...string) []api.Shortcut {
 }
 
 func setShortcuts(user apptest.User, shortcuts []api.Shortcut) apptest.Response {
-	return user.Send(http.MethodPut, "/v1/me/shortcuts", api.SetShortcutsJSONBody{Shortcuts: shortcuts})
+	return user.Put("/v1/me/shortcuts", api.SetShortcutsJSONBody{Shortcuts: shortcuts})
 }
 
 func TestHomeReturnsShortcutsByPosition(t *testing.T) {

@@ -51,7 +51,7 @@ func (s *Service) CreateTemplate(ctx context.Context, userID, transactionID uuid
 	if err != nil {
 		return Template{}, err
 	}
-	template := Template{ID: uuid.Must(uuid.NewV7()), Phrase: usertext.NormalizeLabel(phrase), Entry: entry}
+	template := Template{ID: postgres.NewID(), Phrase: usertext.NormalizeLabel(phrase), Entry: entry}
 	err = s.changeTemplates(ctx, userID, func(tx *postgres.Tx, templates []Template) error {
 		existing, isSaved := lo.Find(templates, func(other Template) bool { return other.Entry.ID == transactionID })
 		switch {

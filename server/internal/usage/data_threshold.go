@@ -53,7 +53,7 @@ func (s *Service) notifyDataThreshold(ctx context.Context, tx *postgres.Tx, stat
 		Subject:        after.newestBundleID,
 		Category:       postgres.NotificationCategoryUsage,
 		SubscriptionID: state.subscription.ID,
-		Link:           "/line?lineId=" + state.lineID.String(),
+		Link:           notification.BuildLineLink(*state.lineID),
 		Params: i18n.Params{
 			"Number":    i18n.FormatMsisdn(state.subscription.Msisdn),
 			"Remaining": i18n.FormatDataSize(after.remainingMB),

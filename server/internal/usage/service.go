@@ -10,7 +10,6 @@ import (
 	"github.com/samber/lo"
 
 	"sila/server/internal/events"
-	"sila/server/internal/line"
 	"sila/server/internal/notification"
 	"sila/server/internal/payment"
 	"sila/server/internal/postgres"
@@ -84,7 +83,7 @@ func (s *Service) RecordEvents(ctx context.Context, batch []Event) ([]Result, er
 }
 
 func isValidEvent(event Event, now time.Time) bool {
-	return event.ExternalID != "" && slices.Contains(line.UnitKinds, event.Kind) &&
+	return event.ExternalID != "" && slices.Contains(postgres.UnitKinds, event.Kind) &&
 		event.Quantity >= 0 && event.Quantity <= maxQuantity &&
 		event.UnitPriceFils >= 0 && event.UnitPriceFils <= maxUnitPriceFils &&
 		event.OccurredAt.Before(now.Add(maxClockSkew))

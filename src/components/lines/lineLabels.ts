@@ -12,3 +12,8 @@ export function describeNumber(msisdn: string, lines: Line[]): string {
   const line = lines.find(candidate => candidate.msisdn === msisdn);
   return joinParts(line && getLineName(line), formatMsisdn(msisdn));
 }
+
+/** "Prepaid, 4G". */
+export function formatLineTypes(lineTypes: readonly Line['type'][]): string {
+  return lineTypes.map(type => t(`lines.types.${type}`)).join(t('common.comma'));
+}

@@ -22,7 +22,7 @@ import type { Tone } from '@/design-system/colors';
 import { formatMsisdn } from '@/domain/lines/msisdn';
 import { isolateLtr } from '@/domain/text/bidi';
 import { localizeText, t } from '@/i18n';
-import { formatWithPattern } from '@/i18n/dates';
+import { formatMonth } from '@/i18n/dates';
 import { formatDataSize } from '@/i18n/quantities';
 
 export const TRANSACTION_ICONS: Record<TransactionType, { icon: LucideIcon; tone: Tone }> = {
@@ -59,7 +59,7 @@ export function describeFailure({ failureReason, fundedAt }: Transaction): strin
 }
 
 export function getAppliedInvoiceTitle({ month }: AppliedInvoice): string {
-  return t('transactions.monthInvoice', { month: formatWithPattern(month, 'MMMM YYYY') });
+  return t('transactions.monthInvoice', { month: formatMonth(month) });
 }
 
 /** "to 079 000 0101" or "from 079 000 0101", when another number takes part. */

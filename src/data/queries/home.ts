@@ -16,7 +16,12 @@ export function useHomeQuery() {
   return useQuery(homeQuery);
 }
 
-/** Reads the lines from Home's cache without a request. Empty when signed out. */
+/** Reads Home's cache without a request. */
+export function useCachedHome() {
+  return useQuery({ ...homeQuery, enabled: false }).data;
+}
+
+/** The cached lines. Empty when signed out. */
 export function useLines(): Line[] {
-  return useQuery({ ...homeQuery, enabled: false }).data?.lines ?? NO_LINES;
+  return useCachedHome()?.lines ?? NO_LINES;
 }

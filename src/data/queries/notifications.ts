@@ -3,7 +3,7 @@ import { useInfiniteQuery, useMutation, useQuery } from '@tanstack/react-query';
 import { callApi } from '../api/client';
 import type { NotificationPreferences } from '../api/schema';
 import { PERSISTED, userQueryClient } from '../queryClients';
-import { homeQuery } from './home';
+import { homeQuery, useCachedHome } from './home';
 
 const INBOX_KEY = ['notifications'];
 const PREFERENCES_KEY = ['notification-preferences'];
@@ -30,7 +30,7 @@ export function useInboxQuery() {
 
 /** Reads the count from Home's cache without a request. */
 export function useUnreadCount(): number {
-  return useQuery({ ...homeQuery, enabled: false }).data?.unreadNotificationCount ?? 0;
+  return useCachedHome()?.unreadNotificationCount ?? 0;
 }
 
 export function useMarkReadMutation() {

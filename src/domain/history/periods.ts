@@ -1,8 +1,7 @@
 import type { Dayjs } from 'dayjs';
 
-import { DATE_FORMAT, toAmmanTime } from '../time/calendar';
+import { DATE_FORMAT, MONTH_FORMAT, toAmmanTime } from '../time/calendar';
 
-export const MONTH_FORMAT = 'YYYY-MM';
 const MAX_STATEMENT_MONTHS = 24;
 const MAX_CHART_MONTHS = 12;
 

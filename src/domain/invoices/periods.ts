@@ -1,4 +1,4 @@
-import { toAmmanTime } from '../time/calendar';
+import { addMonths } from '../time/calendar';
 import { sumField } from './amounts';
 
 const CHART_MONTH_COUNT = 12;
@@ -7,10 +7,6 @@ interface MonthlyInvoice {
   /** "2026-12". */
   month: string;
   amountFils: number;
-}
-
-export function addMonths(month: string, monthCount: number): string {
-  return toAmmanTime(month).add(monthCount, 'month').format('YYYY-MM');
 }
 
 /** The twelve calendar months that end with `lastMonth`, oldest first. */

@@ -7,6 +7,7 @@ dayjs.extend(utc);
 const AMMAN_UTC_OFFSET_MINUTES = 180;
 
 export const DATE_FORMAT = 'YYYY-MM-DD';
+export const MONTH_FORMAT = 'YYYY-MM';
 
 /** An instant, or a calendar date ("2027-01-09") or month ("2027-01"). */
 export type DateInput = string | number | Date;
@@ -20,4 +21,13 @@ export function toAmmanTime(input: DateInput = Date.now()): Dayjs {
 /** Counts calendar days in Amman: 0 is today, 1 tomorrow and -1 yesterday. */
 export function countDaysUntil(input: DateInput, now: DateInput = Date.now()): number {
   return toAmmanTime(input).startOf('day').diff(toAmmanTime(now).startOf('day'), 'day');
+}
+
+/** `expiresAt` is exclusive: a bundle that expires at midnight is valid until the previous day. */
+export function getLastValidTime(expiresAt: string): number {
+  return Date.parse(expiresAt) - 1;
+}
+
+export function addMonths(month: string, monthCount: number): string {
+  return toAmmanTime(month).add(monthCount, 'month').format(MONTH_FORMAT);
 }

@@ -2,4 +2,4 @@ export { TotalDueCard } from './components/TotalDueCard';
 export { BillsScreen } from './screens/BillsScreen';
 export { InvoiceScreen } from './screens/InvoiceScreen';
 export { PayBillScreen } from './screens/PayBillScreen';
-export { describeStatus as describeInvoiceStatus } from './invoiceLabels';
+export { describeInvoiceStatus } from './invoiceLabels';

@@ -8,13 +8,12 @@ import { downloadInvoicePdf } from '@/data/queries/invoices';
 import type { BinaryDocument, PrintableDocument } from '@/device/documents';
 import { formatFils } from '@/domain/money/amount';
 import { isolateLtr, joinParts } from '@/domain/text/bidi';
-import { formatMonth } from '@/features/history';
 import { localizeText, t } from '@/i18n';
-import { formatWithPattern } from '@/i18n/dates';
+import { formatMonth, formatWithPattern } from '@/i18n/dates';
 import { formatJod } from '@/i18n/quantities';
 import { groupByCategory, type CategoryGroup } from './categories';
 import { listInvoiceFacts } from './invoiceFacts';
-import { describePaymentSource, describeStatus } from './invoiceLabels';
+import { describePaymentSource, describeInvoiceStatus } from './invoiceLabels';
 
 /** The operator's PDF, or the app's own bill summary where there is none. */
 export async function loadInvoiceDocument(
@@ -30,7 +29,7 @@ export async function loadInvoiceDocument(
 
 function renderBillSummary({ invoice, items, payments }: InvoiceDetail, line: Line | undefined) {
   const { amountFils, remainingFils } = invoice;
-  const status = describeStatus(invoice);
+  const status = describeInvoiceStatus(invoice);
   return renderDocument({
     title: t('bills.invoice.summaryTitle'),
     subtitle: joinParts(formatMonth(invoice.month), status.label),

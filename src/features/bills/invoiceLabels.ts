@@ -15,7 +15,7 @@ export function getTrend(differenceFils: number): keyof typeof TREND_TONES {
   return differenceFils > 0 ? 'more' : 'less';
 }
 
-export function describeStatus(invoice: Invoice): { label: string; tone: Tone } {
+export function describeInvoiceStatus(invoice: Invoice): { label: string; tone: Tone } {
   const label = t(`bills.statuses.${invoice.status}`);
   if (invoice.status === 'paid') return { label, tone: 'primary' };
   if (invoice.pendingFils === invoice.remainingFils)

@@ -5,5 +5,6 @@ export { PaymentSourceField } from './components/PaymentSourceField';
 export { RepeatButton } from './components/RepeatButton';
 export { useConfirmation } from './hooks/useConfirmation';
 export { usePaymentSource } from './hooks/usePaymentSource';
+export { getPayLabel } from './payLabel';
 export { PayAllScreen } from './screens/PayAllScreen';
 export { PaymentResultScreen } from './screens/PaymentResultScreen';

@@ -1,12 +1,6 @@
 import type { MonthTotal } from '@/data/api/schema';
 import { t } from '@/i18n';
-import { formatWithPattern } from '@/i18n/dates';
 import { formatJod } from '@/i18n/quantities';
-
-/** "January 2027". */
-export function formatMonth(month: string): string {
-  return formatWithPattern(month, 'MMMM YYYY');
-}
 
 /** What was paid in the month, or else what was spent from a balance. The two are never added. */
 export function describeMonthTotal({ paidFils, fromBalanceFils }: MonthTotal): string {

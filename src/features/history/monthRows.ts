@@ -1,6 +1,5 @@
 import type { Transaction } from '@/data/api/schema';
-import { MONTH_FORMAT } from '@/domain/history/periods';
-import { toAmmanTime } from '@/domain/time/calendar';
+import { MONTH_FORMAT, toAmmanTime } from '@/domain/time/calendar';
 
 export type MonthRow =
   | { kind: 'heading'; key: string; month: string }

@@ -6,6 +6,7 @@ import { formatMsisdn } from '@/domain/lines/msisdn';
 import { formatFilsForInput } from '@/domain/money/amount';
 import type { PaymentCommand, Question } from '@/domain/search/parseCommand';
 import { joinParts } from '@/domain/text/bidi';
+import { getLastValidTime, type DateInput } from '@/domain/time/calendar';
 import { t } from '@/i18n';
 import { formatDayAndMonth } from '@/i18n/dates';
 import { formatDataSize, formatJod } from '@/i18n/quantities';
@@ -95,12 +96,13 @@ function describeUnits(subject: UnitBalance['kind'] | 'units', line: Line) {
     )
     .join(t('common.comma'));
   const hasUnlimited = balances.some(({ unlimited }) => unlimited);
+  const expiresAt = balances.length === 1 ? balances[0]?.expiresAt : undefined;
   return {
     title: hasUnlimited ? quantity : t('search.answers.remaining', { quantity }),
-    detail: describeValidity(balances.length === 1 ? balances[0]?.expiresAt : undefined),
+    detail: expiresAt && describeValidity(getLastValidTime(expiresAt)),
   };
 }
 
-function describeValidity(date: string | undefined) {
-  return date && t('home.validUntil', { date: formatDayAndMonth(date) });
+function describeValidity(date: DateInput | undefined) {
+  return date ? t('home.validUntil', { date: formatDayAndMonth(date) }) : undefined;
 }

@@ -8,7 +8,7 @@ import Plane from 'lucide-react-native/icons/plane';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import type { Tone } from '@/design-system/colors';
 
-export const CATEGORY_ICONS = {
+export const SERVICE_CATEGORY_ICONS = {
   data: { icon: Gauge, tone: 'primary' },
   calls: { icon: Phone, tone: 'info' },
   roaming: { icon: Plane, tone: 'warning' },
@@ -18,9 +18,11 @@ export const CATEGORY_ICONS = {
   other: { icon: Layers, tone: 'neutral' },
 } satisfies Record<string, { icon: LucideIcon; tone: Tone }>;
 
-export type ServiceCategory = keyof typeof CATEGORY_ICONS;
+export type ServiceCategory = keyof typeof SERVICE_CATEGORY_ICONS;
 
 /** The catalog can name a category that this version of the app does not know. */
-export function parseCategory(category: string): ServiceCategory {
-  return Object.keys(CATEGORY_ICONS).includes(category) ? (category as ServiceCategory) : 'other';
+export function parseServiceCategory(category: string): ServiceCategory {
+  return Object.keys(SERVICE_CATEGORY_ICONS).includes(category)
+    ? (category as ServiceCategory)
+    : 'other';
 }

@@ -1,5 +1,5 @@
-export { CATEGORY_ICONS, parseCategory } from './categories';
+export { SERVICE_CATEGORY_ICONS, parseServiceCategory } from './categories';
 export { ActiveServices } from './components/ActiveServices';
 export { ServiceStateTag } from './components/ServiceStateTag';
 export { ServicesScreen } from './screens/ServicesScreen';
-export { describePrice } from './serviceEntries';
+export { describeServicePrice } from './serviceEntries';

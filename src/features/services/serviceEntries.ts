@@ -1,7 +1,7 @@
 import type { LineService, LineType, Service } from '@/data/api/schema';
 import { t } from '@/i18n';
 import { formatJod } from '@/i18n/quantities';
-import { parseCategory, type ServiceCategory } from './categories';
+import { parseServiceCategory, type ServiceCategory } from './categories';
 
 /** A service with its state on one line. */
 export interface ServiceEntry
@@ -22,7 +22,7 @@ export function listServiceEntries(
     .map((service): ServiceEntry => ({
       ...service,
       serviceId: service.id,
-      category: parseCategory(service.category),
+      category: parseServiceCategory(service.category),
       state: 'inactive',
       ...lineServices.find(lineService => lineService.serviceId === service.id),
     }));
@@ -49,7 +49,7 @@ export function getAvailableChange(entry: ServiceEntry): 'buy' | 'activate' | 'd
   return entry.state === 'active' ? 'deactivate' : 'activate';
 }
 
-export function describePrice({
+export function describeServicePrice({
   priceFils,
   period,
 }: Pick<Service, 'priceFils' | 'period'>): string {

@@ -1,6 +1,5 @@
-import { openURL } from 'expo-linking';
-import { showSnackbar } from '@/components/Snackbar';
-import { getLanguage, t } from '@/i18n';
+import { openExternalUrl } from '@/components/openExternalUrl';
+import { getLanguage } from '@/i18n';
 
 const EXTERNAL_SCHEME = /^(https?|tel|mailto):/i;
 
@@ -13,6 +12,6 @@ export function addLanguageParameter(shopUrl: string): string {
 /** Returns true for a page of the shop's origin. Any other web, phone or mail link opens outside. */
 export function routeShopLink(url: string, shopUrl: string): boolean {
   if (`${url}/`.startsWith(`${new URL(shopUrl).origin}/`)) return true;
-  if (EXTERNAL_SCHEME.test(url)) openURL(url).catch(() => showSnackbar(t('shop.linkFailed')));
+  if (EXTERNAL_SCHEME.test(url)) openExternalUrl(url);
   return false;
 }

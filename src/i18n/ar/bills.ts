@@ -88,7 +88,6 @@ export const bills = {
   },
   form: {
     title: 'دفع الفاتورة',
-    invoiceTitle: 'فاتورة {{month}}',
     openInvoices: {
       zero: 'لا فواتير غير مدفوعة',
       one: 'فاتورة واحدة غير مدفوعة',

@@ -43,5 +43,4 @@ export const gifts = {
   sendGift: 'أرسل هدية',
   accept: 'قبول',
   acceptHint: 'تصل الهدايا إلى خطك فوراً، وقبولها يُعلم المرسل باستلامها.',
-  showMore: 'عرض المزيد',
 };

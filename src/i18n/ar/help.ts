@@ -21,7 +21,6 @@ export const help = {
   contactHint: 'اتصل بنا أو راسلنا أو زُر أحد معارضنا.',
   callSupport: 'الاتصال بالدعم',
   emailSupport: 'مراسلة الدعم',
-  noApp: 'لا يوجد تطبيق على هذا الهاتف لفتح ذلك.',
   signInFirst: 'سجّل دخولك للمتابعة.',
   otherLineTypes: 'خيار «{{action}}» متاح لهذه الخطوط: {{types}}.',
   noResultsMessage: 'جرّب كلمات أخرى أو تواصل معنا.',

@@ -1,7 +1,5 @@
 export const recharge = {
   title: 'شحن الرصيد',
-  pay: 'ادفع',
-  payAmount: 'ادفع {{amount}}',
   redeem: 'اشحن بالبطاقة',
   chooseTarget: 'لمن الشحن؟',
   chooseNumber: 'اختر رقماً',

@@ -12,7 +12,6 @@ export const search = {
   all: 'الكل',
   bestMatch: 'أفضل نتيجة',
   seeAll: 'عرض الكل ({{total}})',
-  showMore: 'عرض المزيد',
   kinds: {
     action: 'الإجراءات',
     service: 'الخدمات',

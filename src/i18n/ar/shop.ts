@@ -4,5 +4,4 @@ export const shop = {
   offlineMessage: 'سيفتح فور عودة الاتصال.',
   failedTitle: 'تعذّر فتح المتجر',
   failedMessage: 'قد يكون مشغولاً. حاول مرة أخرى بعد قليل.',
-  linkFailed: 'لا يمكن فتح الرابط على هذا الهاتف.',
 };

@@ -97,7 +97,6 @@ export const stores = {
     waze: 'ويز',
     appleMaps: 'خرائط آبل',
   },
-  noAppForLink: 'لا يوجد على هاتفك تطبيق لفتح هذا الرابط.',
   call: 'الاتصال بالمعرض',
   share: 'مشاركة',
   copyAddress: 'نسخ العنوان',

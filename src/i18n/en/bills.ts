@@ -84,7 +84,6 @@ export const bills = {
   },
   form: {
     title: 'Pay bill',
-    invoiceTitle: '{{month}} bill',
     openInvoices: {
       one: '1 unpaid bill',
       other: '{{count}} unpaid bills',

@@ -43,5 +43,4 @@ export const gifts = {
   sendGift: 'Send a gift',
   accept: 'Accept',
   acceptHint: 'Gifts reach your line right away. Accepting one tells the sender.',
-  showMore: 'Show more',
 };

@@ -21,7 +21,6 @@ export const help = {
   contactHint: 'Call, write or visit one of our stores.',
   callSupport: 'Call support',
   emailSupport: 'Email support',
-  noApp: 'No app on this phone can open that.',
   signInFirst: 'Sign in to continue.',
   otherLineTypes: '“{{action}}” is for these lines: {{types}}.',
   noResultsMessage: 'Try other words, or contact us.',

@@ -1,7 +1,5 @@
 export const recharge = {
   title: 'Recharge',
-  pay: 'Pay',
-  payAmount: 'Pay {{amount}}',
   redeem: 'Redeem voucher',
   chooseTarget: 'Who is it for?',
   chooseNumber: 'Choose a number',

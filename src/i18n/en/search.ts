@@ -12,7 +12,6 @@ export const search = {
   all: 'All',
   bestMatch: 'Best match',
   seeAll: 'See all {{total}}',
-  showMore: 'Show more',
   kinds: {
     action: 'Actions',
     service: 'Services',

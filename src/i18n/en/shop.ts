@@ -4,5 +4,4 @@ export const shop = {
   offlineMessage: "It opens as soon as you're back online.",
   failedTitle: "The shop didn't load",
   failedMessage: 'It may be busy. Try again in a moment.',
-  linkFailed: "This phone can't open that link.",
 };

@@ -93,7 +93,6 @@ export const stores = {
     waze: 'Waze',
     appleMaps: 'Apple Maps',
   },
-  noAppForLink: 'No app on this phone can open that.',
   call: 'Call the store',
   share: 'Share',
   copyAddress: 'Copy address',

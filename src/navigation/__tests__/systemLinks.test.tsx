@@ -9,6 +9,8 @@ describe('getAllowedRoute', () => {
     ['sila://', '/'],
     ['sila://help/puk_code', '/help/puk_code'],
     ['sila:///store/amman_abdali/', '/store/amman_abdali'],
+    ['sila://store/amman.01', '/store/amman.01'],
+    ['sila://help/sim.puk', '/help/sim.puk'],
     ['sila://repeats/5f0c-77/run', '/repeats/5f0c-77/run'],
     ['sila://action/renew_plan', '/line?sheet=renew'],
     ['/invoices/invoice-1?lineId=line-2', '/invoices/invoice-1?lineId=line-2'],

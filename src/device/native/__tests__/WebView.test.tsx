@@ -1,6 +1,7 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { createRef } from 'react';
 
+import type { WebViewHandle } from '../../webView';
 import { WebView } from '../WebView';
 
 jest.mock('react-native-webview', () => ({ WebView: 'NativeWebView' }));
@@ -8,7 +9,7 @@ jest.mock('react-native-webview', () => ({ WebView: 'NativeWebView' }));
 function renderWebView() {
   const nativeHandle = { goBack: jest.fn() };
   const props = {
-    ref: createRef(),
+    ref: createRef<WebViewHandle>(),
     url: 'https://shop.example/',
     onNavigationRequest: jest.fn(() => false),
     onProgress: jest.fn(),
@@ -64,6 +65,6 @@ it('reports whether it can go back', () => {
 
 it('goes back through its ref', () => {
   const { ref, nativeHandle } = renderWebView();
-  ref.current.goBack();
+  ref.current?.goBack();
   expect(nativeHandle.goBack).toHaveBeenCalled();
 });

@@ -1,4 +1,4 @@
-import { openAuthSessionAsync } from 'expo-web-browser';
+import { openAuthSessionAsync, type WebBrowserAuthSessionResult } from 'expo-web-browser';
 
 import { cardPage } from '../cardPage';
 
@@ -9,7 +9,7 @@ it.each([
   ['cancel', 'dismissed'],
   ['dismiss', 'dismissed'],
 ])('reports the browser result %s as %s', async (type, expected) => {
-  openAuthSessionAsync.mockResolvedValue({ type });
+  jest.mocked(openAuthSessionAsync).mockResolvedValue({ type } as WebBrowserAuthSessionResult);
 
   expect(await cardPage.openPage('https://gateway.example/pay')).toBe(expected);
 });

@@ -1,4 +1,4 @@
-import { Contact, requestPermissionsAsync } from 'expo-contacts';
+import { Contact, requestPermissionsAsync, type ContactsPermissionResponse } from 'expo-contacts';
 
 import { contacts } from '../contacts';
 
@@ -8,21 +8,23 @@ jest.mock('expo-contacts', () => ({
 }));
 
 it('returns the numbers of the picked contact', async () => {
-  Contact.presentPicker.mockResolvedValue({
+  jest.mocked(Contact.presentPicker).mockResolvedValue({
     getPhones: async () => [{ number: '079 123 4567' }, {}],
-  });
+  } as Contact);
 
   expect(await contacts.pickPhoneNumbers()).toEqual(['079 123 4567']);
 });
 
 it('reports a closed picker', async () => {
-  Contact.presentPicker.mockResolvedValue(null);
+  jest.mocked(Contact.presentPicker).mockResolvedValue(null);
 
   expect(await contacts.pickPhoneNumbers()).toBe('cancelled');
 });
 
 it('reports a denied permission', async () => {
-  requestPermissionsAsync.mockResolvedValueOnce({ granted: false });
+  jest
+    .mocked(requestPermissionsAsync)
+    .mockResolvedValueOnce({ granted: false } as ContactsPermissionResponse);
 
   expect(await contacts.pickPhoneNumbers()).toBe('denied');
 });

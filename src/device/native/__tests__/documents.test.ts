@@ -2,26 +2,27 @@ import { File, Paths } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 
+import type { BinaryDocument } from '../../documents';
 import { documents } from '../documents';
 
 jest.mock('expo-print', () => ({ printToFileAsync: jest.fn() }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 
 const RECEIPT = { fileName: 'receipt.pdf', html: '<p>Paid</p>' };
-const STATEMENT = {
+const STATEMENT: BinaryDocument = {
   fileName: 'statement.csv',
   mimeType: 'text/csv',
   bytes: new Uint8Array([97, 44, 98]),
 };
 
 const getPrintedFile = () => new File(Paths.cache, 'printed.pdf');
-const getSharedFile = () => new File(shareAsync.mock.lastCall[0]);
+const getSharedFile = () => new File(jest.mocked(shareAsync).mock.lastCall![0]);
 
 beforeEach(() => {
-  shareAsync.mockClear();
-  printToFileAsync.mockImplementation(async ({ html }) => {
+  jest.mocked(shareAsync).mockClear();
+  jest.mocked(printToFileAsync).mockImplementation(async ({ html = '' } = {}) => {
     getPrintedFile().write(html);
-    return { uri: getPrintedFile().uri };
+    return { uri: getPrintedFile().uri, numberOfPages: 1 };
   });
 });
 

@@ -11,7 +11,7 @@ jest.mock('expo-location', () => ({
   getCurrentPositionAsync: jest.fn(),
 }));
 
-const FIX = { coords: { latitude: 31.95, longitude: 35.91 } };
+const FIX = { coords: { latitude: 31.95, longitude: 35.91 } } as Location.LocationObject;
 
 beforeEach(() => {
   jest.useFakeTimers();
@@ -23,13 +23,15 @@ it.each([
   ['requestable', { granted: false, canAskAgain: true }],
   ['denied', { granted: false, canAskAgain: false }],
 ])('reports the access as %s', async (expected, permission) => {
-  Location.getForegroundPermissionsAsync.mockResolvedValue(permission);
+  jest
+    .mocked(Location.getForegroundPermissionsAsync)
+    .mockResolvedValue(permission as Location.LocationPermissionResponse);
 
   expect(await location.getAccess()).toBe(expected);
 });
 
 it('reports that location services are off', async () => {
-  Location.hasServicesEnabledAsync.mockResolvedValueOnce(false);
+  jest.mocked(Location.hasServicesEnabledAsync).mockResolvedValueOnce(false);
 
   expect(await location.getAccess()).toBe('servicesOff');
 });
@@ -39,29 +41,34 @@ it.each([
   ['denied', 'android', Linking.openSettings],
   ['servicesOff', 'ios', Linking.openSettings],
   ['servicesOff', 'android', Linking.sendIntent],
-])('opens the prompt or screen for %s on %s', async (access, platform, expectedFunction) => {
-  jest.replaceProperty(Platform, 'OS', platform);
+] as const)(
+  'opens the prompt or screen for %s on %s',
+  async (access, platform, expectedFunction) => {
+    jest.replaceProperty(Platform, 'OS', platform);
 
-  await location.requestAccess(access);
+    await location.requestAccess(access);
 
-  expect(expectedFunction).toHaveBeenCalledTimes(1);
-});
+    expect(expectedFunction).toHaveBeenCalledTimes(1);
+  },
+);
 
 it('returns a recent fix without waiting for a new one', async () => {
-  Location.getLastKnownPositionAsync.mockResolvedValueOnce(FIX);
+  jest.mocked(Location.getLastKnownPositionAsync).mockResolvedValueOnce(FIX);
 
   expect(await location.getPosition()).toEqual({ lat: 31.95, lng: 35.91 });
   expect(Location.getCurrentPositionAsync).not.toHaveBeenCalled();
 });
 
 it('returns null when the fix fails', async () => {
-  Location.getCurrentPositionAsync.mockRejectedValue(new Error('Location unavailable'));
+  jest
+    .mocked(Location.getCurrentPositionAsync)
+    .mockRejectedValue(new Error('Location unavailable'));
 
   expect(await location.getPosition()).toBeNull();
 });
 
 it('returns null when no fix arrives within 10 seconds', async () => {
-  Location.getCurrentPositionAsync.mockReturnValue(new Promise(() => {}));
+  jest.mocked(Location.getCurrentPositionAsync).mockReturnValue(new Promise(() => {}));
 
   const position = location.getPosition();
   await jest.advanceTimersByTimeAsync(10_000);

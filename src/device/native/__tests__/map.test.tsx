@@ -2,6 +2,7 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
 import { publicQueryClient } from '@/data/queryClients';
+import type { TileMapProps } from '../../map';
 import { map } from '../map';
 import { toRegion } from '../mapRegion';
 import { prepareTileDirectory } from '../tileDirectory';
@@ -14,12 +15,12 @@ jest.mock('react-native-maps', () => {
   const { View } = jest.requireActual('react-native');
   return {
     __esModule: true,
-    default: function MapView({ ref, ...props }) {
+    default: function MapView({ ref, ...props }: { ref: unknown }) {
       useImperativeHandle(ref, () => ({ animateToRegion: mockAnimateToRegion }));
       return <View testID="map" {...props} />;
     },
-    Marker: props => <View {...props} />,
-    UrlTile: props => <View testID="tiles" {...props} />,
+    Marker: (props: object) => <View {...props} />,
+    UrlTile: (props: object) => <View testID="tiles" {...props} />,
   };
 });
 
@@ -30,8 +31,11 @@ function advanceTime(durationMs: number) {
   return act(() => jest.advanceTimersByTimeAsync(durationMs));
 }
 
-async function renderMap({ isReady = true, ...overrides } = {}) {
-  const props = {
+async function renderMap({
+  isReady = true,
+  ...overrides
+}: Partial<TileMapProps> & { isReady?: boolean } = {}) {
+  const props: TileMapProps = {
     size: SIZE,
     camera: AMMAN,
     themeName: 'dark',
@@ -50,7 +54,7 @@ beforeEach(() => {
   jest.useFakeTimers();
   jest.replaceProperty(Platform, 'OS', 'android');
   publicQueryClient.clear();
-  prepareTileDirectory.mockResolvedValue('file:///Sila%20Dev/map-tiles');
+  jest.mocked(prepareTileDirectory).mockResolvedValue('file:///Sila%20Dev/map-tiles');
 });
 
 it('is unavailable on Android without a Maps key', () => {
@@ -111,7 +115,9 @@ it('returns to the mapped area after a pan beyond it', async () => {
 
 it('reports a press on a marker', async () => {
   const onPress = jest.fn();
-  await renderMap({ markers: [{ ...AMMAN, key: 'abdali', label: 'Abdali', onPress }] });
+  await renderMap({
+    markers: [{ ...AMMAN, key: 'abdali', label: 'Abdali', content: null, zIndex: 0, onPress }],
+  });
 
   fireEvent.press(screen.getByLabelText('Abdali'));
 
@@ -130,7 +136,7 @@ it.each([
 });
 
 it('reports a load error when the tiles cannot be copied', async () => {
-  prepareTileDirectory.mockRejectedValue(new Error('No space left'));
+  jest.mocked(prepareTileDirectory).mockRejectedValue(new Error('No space left'));
   const { onLoadError } = await renderMap();
 
   await advanceTime(2000);

@@ -14,8 +14,8 @@ jest.mock('expo-file-system', () => ({
       name: segments.at(-1),
       exists: mockExistingUris.has(uri),
       delete: () => mockExistingUris.delete(uri),
-      rename: name => mockExistingUris.add(`file:///cache/${name}/`).delete(uri),
-      copy(destination) {
+      rename: (name: string) => mockExistingUris.add(`file:///cache/${name}/`).delete(uri),
+      copy(destination: { uri: string }) {
         mockExistingUris.add(destination.uri);
         return mockCopy(uri);
       },

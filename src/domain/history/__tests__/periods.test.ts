@@ -9,7 +9,7 @@ it.each([
   ['last3Months', '2026-11-01', TODAY],
   ['last12Months', '2026-02-01', TODAY],
   ['lastYear', '2026-01-01', '2026-12-31'],
-])('resolves %s to %s – %s', (preset, from, to) => {
+] as const)('resolves %s to %s – %s', (preset, from, to) => {
   expect(resolvePeriod(preset, TODAY)).toEqual({ from, to });
 });
 

@@ -1,7 +1,8 @@
+import type { Line } from '@/data/api/schema';
 import { buildLine } from '@test/records';
 import { getRenewalOption, getShortfallRechargeFils, isDueForRenewal } from '../renewal';
 
-it.each([
+it.each<[Partial<Line>, string]>([
   [{ balanceFils: 5000 }, 'balance'],
   [{ balanceFils: 4999 }, 'pay_later'],
   [{ balanceFils: 2000, deferredDebtFils: 1 }, 'in_debt'],
@@ -21,7 +22,7 @@ it.each([
   expect(getShortfallRechargeFils(buildLine(overrides))).toBe(expected);
 });
 
-it.each([
+it.each<[Partial<Line>, boolean]>([
   [{ expiryDate: '2027-01-13' }, false],
   [{ expiryDate: '2027-01-12' }, true],
   [{ expiryDate: '2026-12-01', status: 'expired' }, true],

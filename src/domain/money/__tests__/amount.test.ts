@@ -4,9 +4,12 @@ import { readCases } from '@test/readCases';
 import { formatFils, formatFilsForInput, parseAmountFils } from '../amount';
 import { createAmountSchema, RECHARGE_LIMITS, stepAmount } from '../amountSchema';
 
-it.each(readCases('amounts'))('parses $input as $expected', ({ input, expected }) => {
-  expect(parseAmountFils(input)).toBe(expected);
-});
+it.each(readCases<{ input: string; expected: number | null }>('amounts'))(
+  'parses $input as $expected',
+  ({ input, expected }) => {
+    expect(parseAmountFils(input)).toBe(expected);
+  },
+);
 
 it.each([
   [0, '0.000'],
@@ -30,7 +33,7 @@ it.each([
   ['1.2', 'step'],
   ['1,500', 'format'],
 ])('rejects a recharge of %s with the %s issue', (input, expected) => {
-  expect(createAmountSchema(RECHARGE_LIMITS).safeParse(input).error.issues[0].message).toBe(
+  expect(createAmountSchema(RECHARGE_LIMITS).safeParse(input).error?.issues[0]?.message).toBe(
     expected,
   );
 });
@@ -40,6 +43,6 @@ it.each([
   [1200, -1, 1000],
   [500, -1, 500],
   [250_000, -1, 200_000],
-])('steps %i fils in direction %i to %i', (fils, direction, expected) => {
+] as const)('steps %i fils in direction %i to %i', (fils, direction, expected) => {
   expect(stepAmount(fils, direction, RECHARGE_LIMITS)).toBe(expected);
 });

@@ -1,7 +1,7 @@
 import { readCases } from '@test/readCases';
 import { buildDailyHours, buildStore } from '@test/storeRecords';
 import { getOpeningStatus } from '../openingHours';
-import { listUpcomingSpecialHours, listWeekHours } from '../schedule';
+import { listUpcomingSpecialHours, listWeekHours, type Schedule } from '../schedule';
 
 const RAMADAN = {
   startDate: '2027-02-08',
@@ -10,12 +10,21 @@ const RAMADAN = {
   label: { en: 'Ramadan hours', ar: 'دوام رمضان' },
 };
 
-it.each(readCases('opening-hours'))('case %#, at $instant', ({ schedule, instant, expected }) => {
-  expect(getOpeningStatus(schedule, new Date(instant))).toEqual({
-    isOpen: expected.isOpen,
-    nextTransitionAt: expected.nextTransitionAt && new Date(expected.nextTransitionAt),
-  });
-});
+interface OpeningHoursCase {
+  schedule: Schedule;
+  instant: string;
+  expected: { isOpen: boolean; nextTransitionAt: string | null };
+}
+
+it.each(readCases<OpeningHoursCase>('opening-hours'))(
+  'case %#, at $instant',
+  ({ schedule, instant, expected }) => {
+    expect(getOpeningStatus(schedule, new Date(instant))).toEqual({
+      isOpen: expected.isOpen,
+      nextTransitionAt: expected.nextTransitionAt && new Date(expected.nextTransitionAt),
+    });
+  },
+);
 
 it("uses the store's own UTC offset", () => {
   const store = buildStore({ utcOffsetMinutes: -300, hours: buildDailyHours('09:00', '17:00') });
@@ -29,7 +38,7 @@ it("uses the store's own UTC offset", () => {
 it("starts the week on the store's date, not the UTC date", () => {
   const week = listWeekHours(buildStore(), new Date('2027-01-09T21:30:00Z'));
 
-  expect([week[0].date, week[6].date]).toEqual(['2027-01-10', '2027-01-16']);
+  expect([week[0]?.date, week[6]?.date]).toEqual(['2027-01-10', '2027-01-16']);
 });
 
 it('applies special hours to the days of the week that they cover', () => {
@@ -37,7 +46,7 @@ it('applies special hours to the days of the week that they cover', () => {
 
   const week = listWeekHours(store, new Date('2027-02-07T09:00:00Z'));
 
-  expect(week.slice(0, 2).map(day => day.intervals[0].open)).toEqual(['10:00', '11:00']);
+  expect(week.slice(0, 2).map(day => day.intervals[0]?.open)).toEqual(['10:00', '11:00']);
 });
 
 it.each([

@@ -1,12 +1,21 @@
 import { STORES, USER_POSITION } from '@test/storeRecords';
-import { getDistanceKm } from '../coordinates';
+import { getDistanceKm, type Coordinates } from '../coordinates';
 import { buildStoreIndex } from '../storeIndex';
-import { findStores } from '../storeResults';
+import { findStores, type StoreFilters } from '../storeResults';
 
 const SATURDAY_NOON = new Date('2027-01-09T09:00:00Z');
 const SATURDAY_NIGHT = new Date('2027-01-09T20:00:00Z');
 
-function findStoreIds(filters, { position, now = SATURDAY_NOON, language = 'en' } = {}) {
+interface FindOptions {
+  position?: Coordinates;
+  now?: Date;
+  language?: 'ar' | 'en';
+}
+
+function findStoreIds(
+  filters: StoreFilters,
+  { position, now = SATURDAY_NOON, language = 'en' }: FindOptions = {},
+) {
   const results = findStores(buildStoreIndex(STORES, language), filters, position, now);
   return {
     matches: results.matches.map(result => result.store.id),
@@ -28,7 +37,7 @@ it('sorts by distance from a position', () => {
 
 it('sorts English names without a leading "Al-"', () => {
   const names = ['Al-Husn', 'Downtown', 'Irbid', 'Al al-Bayt'];
-  const stores = names.map(name => ({ ...STORES[0], name: { en: name, ar: name } }));
+  const stores = names.map(name => ({ ...STORES[0]!, name: { en: name, ar: name } }));
 
   const actual = buildStoreIndex(stores, 'en').map(({ store }) => store.name.en);
 
@@ -37,7 +46,7 @@ it('sorts English names without a leading "Al-"', () => {
 
 it('sorts Arabic names without a leading "معرض" or "ال"', () => {
   const names = ['معرض العبدلي', 'معرض خلدا', 'زاوية صلة', 'معرض إربد'];
-  const stores = names.map(name => ({ ...STORES[0], name: { en: name, ar: name } }));
+  const stores = names.map(name => ({ ...STORES[0]!, name: { en: name, ar: name } }));
 
   const actual = buildStoreIndex(stores, 'ar').map(({ store }) => store.name.ar);
 
@@ -58,7 +67,7 @@ it.each([
   expect(findStoreIds({ query }).matches).toEqual(expected);
 });
 
-it.each([
+it.each<[StoreFilters, string[]]>([
   [{ openAt: 'now' }, ['abdali', 'husn', 'airport']],
   [{ openAt: { date: '2027-01-10', time: '09:30' } }, ['airport', 'sweifieh']],
   [{ city: 'Irbid' }, ['husn']],
@@ -79,7 +88,7 @@ it('lists no store as opening next while a nearby one is open', () => {
 });
 
 it('lists only stores with the chosen facilities as opening next', () => {
-  const filters = { openAt: 'now', facilities: ['device_repair'] };
+  const filters: StoreFilters = { openAt: 'now', facilities: ['device_repair'] };
 
   expect(findStoreIds(filters, { now: SATURDAY_NIGHT }).openingNext).toEqual(['abdali']);
 });

@@ -7,8 +7,9 @@ import { ListItem } from '@/components/ListItem';
 import { ListSection } from '@/components/ListSection';
 import { Spinner } from '@/components/Spinner';
 import type { Invoice } from '@/data/api/schema';
-import { formatMonth, ReportProblemSheet } from '@/features/history';
+import { ReportProblemSheet } from '@/features/history';
 import { t } from '@/i18n';
+import { formatMonth } from '@/i18n/dates';
 
 interface InvoiceActionsProps {
   invoice: Invoice;
@@ -37,7 +38,7 @@ export function InvoiceActions({ invoice, isSharing, onShare }: InvoiceActionsPr
       {isReporting && (
         <ReportProblemSheet
           reference={invoice.number}
-          summary={t('bills.form.invoiceTitle', { month: formatMonth(invoice.month) })}
+          summary={t('transactions.monthInvoice', { month: formatMonth(invoice.month) })}
           onClose={() => setIsReporting(false)}
         />
       )}

@@ -11,12 +11,12 @@ import { SupportingText } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import type { Invoice, Line } from '@/data/api/schema';
 import { Row } from '@/design-system/layout';
-import { addMonths, listChartMonths, summarizePeriod } from '@/domain/invoices/periods';
+import { listChartMonths, summarizePeriod } from '@/domain/invoices/periods';
 import { formatFils } from '@/domain/money/amount';
 import { joinParts } from '@/domain/text/bidi';
-import { formatMonth } from '@/features/history';
-import { isRtl, t } from '@/i18n';
-import { formatWithPattern } from '@/i18n/dates';
+import { addMonths } from '@/domain/time/calendar';
+import { t } from '@/i18n';
+import { formatMonth, formatMonthAxisLabel, formatWithPattern } from '@/i18n/dates';
 import { formatJod } from '@/i18n/quantities';
 import { getTrend, TREND_TONES } from '../invoiceLabels';
 
@@ -43,10 +43,7 @@ export function InvoiceChart({ line, invoices, lastMonth }: InvoiceChartProps) {
         value: amountFils,
         tone: status === 'overdue' ? 'error' : 'info',
       })),
-      // Levantine month names have no usual initials, so Arabic shows the month's number.
-      axisLabel: isRtl()
-        ? formatWithPattern(month, 'M')
-        : formatWithPattern(month, 'MMM').charAt(0),
+      axisLabel: formatMonthAxisLabel(month),
       description: formatMonth(month) + t('common.comma') + maskAmounts(amount),
     };
   }

@@ -5,10 +5,10 @@ import { SupportingText } from '@/components/Text';
 import type { Invoice, Line } from '@/data/api/schema';
 import { Column } from '@/design-system/layout';
 import { joinParts } from '@/domain/text/bidi';
-import { describeDeadline, describeStatus, formatPeriod } from '../invoiceLabels';
+import { describeDeadline, describeInvoiceStatus, formatPeriod } from '../invoiceLabels';
 
 export function InvoiceHeadline({ invoice, line }: { invoice: Invoice; line: Line | undefined }) {
-  const { label, tone } = describeStatus(invoice);
+  const { label, tone } = describeInvoiceStatus(invoice);
   return (
     <Column align="center" gap={4} style={{ paddingVertical: 8 }}>
       <StatusTag

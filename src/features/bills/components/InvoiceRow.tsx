@@ -12,11 +12,11 @@ import { isPartPaid } from '@/domain/invoices/amounts';
 import { formatFils } from '@/domain/money/amount';
 import { t } from '@/i18n';
 import { formatWithPattern } from '@/i18n/dates';
-import { describeDeadline, describeStatus } from '../invoiceLabels';
+import { describeDeadline, describeInvoiceStatus } from '../invoiceLabels';
 
 export function InvoiceRow({ invoice }: { invoice: Invoice }) {
   const maskAmounts = useAmountMask();
-  const status = describeStatus(invoice);
+  const status = describeInvoiceStatus(invoice);
   return (
     <ListItem
       leading={

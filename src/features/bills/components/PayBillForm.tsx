@@ -10,7 +10,12 @@ import { TitleBar } from '@/components/TitleBar';
 import { Column } from '@/design-system/layout';
 import { canPayPart, getPartPaymentLimits } from '@/domain/invoices/amounts';
 import { createAmountSchema } from '@/domain/money/amountSchema';
-import { openCheckout, PaymentSourceField, usePaymentSource } from '@/features/checkout';
+import {
+  getPayLabel,
+  openCheckout,
+  PaymentSourceField,
+  usePaymentSource,
+} from '@/features/checkout';
 import { t } from '@/i18n';
 import { formatJod } from '@/i18n/quantities';
 import { describeDeadline } from '../invoiceLabels';
@@ -94,10 +99,6 @@ export function PayBillForm({ target, initialMode }: PayBillFormProps) {
       <PaymentSourceField source={source} acceptsVoucher />
     </ScreenLayout>
   );
-}
-
-function getPayLabel(totalFils: number | undefined): string {
-  return totalFils ? t('bills.payAmount', { amount: formatJod(totalFils) }) : t('bills.pay');
 }
 
 function describeRemainder(payableFils: number, partFils: number | undefined): string {

@@ -4,7 +4,7 @@ import { SupportingText } from '@/components/Text';
 import type { Invoice } from '@/data/api/schema';
 import { Column, Row } from '@/design-system/layout';
 import { t } from '@/i18n';
-import { describeStatus } from '../invoiceLabels';
+import { describeInvoiceStatus } from '../invoiceLabels';
 import { StackedBar } from './StackedBar';
 
 export function PaymentProgress({ invoice }: { invoice: Invoice }) {
@@ -19,7 +19,11 @@ export function PaymentProgress({ invoice }: { invoice: Invoice }) {
         </Column>
         <Column accessible align="flex-end">
           <SupportingText>{t('bills.invoice.remaining')}</SupportingText>
-          <AmountText variant="title" fils={remainingFils} color={describeStatus(invoice).tone} />
+          <AmountText
+            variant="title"
+            fils={remainingFils}
+            color={describeInvoiceStatus(invoice).tone}
+          />
         </Column>
       </Row>
       <StackedBar

@@ -6,8 +6,8 @@ import { ListItem } from '@/components/ListItem';
 import { ListSection } from '@/components/ListSection';
 import type { Invoice, Line } from '@/data/api/schema';
 import { sumField } from '@/domain/invoices/amounts';
-import { formatMonth } from '@/features/history';
 import { t } from '@/i18n';
+import { formatMonth } from '@/i18n/dates';
 import { formatJod } from '@/i18n/quantities';
 import { PendingPaymentBanner } from './PendingPaymentBanner';
 
@@ -51,5 +51,5 @@ function describeInvoices(invoices: Invoice[]): string {
   const [invoice] = invoices;
   if (!invoice) return t('home.amountDue');
   if (invoices.length > 1) return t('bills.form.openInvoices', { count: invoices.length });
-  return t('bills.form.invoiceTitle', { month: formatMonth(invoice.month) });
+  return t('transactions.monthInvoice', { month: formatMonth(invoice.month) });
 }

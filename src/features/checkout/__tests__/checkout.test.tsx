@@ -43,7 +43,11 @@ it("shows the server's message for a refusal and keeps no attempt", async () => 
 it('asks again with the new total when the quote has changed', async () => {
   const server = await openConfirmation();
   server.setRefusal('post', '/v1/transactions', { status: 409, code: 'quote_changed' });
-  server.setResponse('post', '/v1/quotes', () => ({ ...buildTransaction(), totalFils: 6000 }));
+  server.setResponse('post', '/v1/quotes', () => ({
+    ...buildTransaction(),
+    subscriptionId: 'subscription-1',
+    totalFils: 6000,
+  }));
 
   await pressButton(CONFIRM);
 
@@ -92,5 +96,5 @@ it('resends a lost request with the same idempotency key', async () => {
   await pressButton('Send again');
 
   const [first, second] = server.listRequests('post', '/v1/transactions');
-  expect(second.headers['Idempotency-Key']).toBe(first.headers['Idempotency-Key']);
+  expect(second!.headers['Idempotency-Key']).toBe(first!.headers['Idempotency-Key']);
 });

@@ -36,7 +36,7 @@ export function LineResultRow({ result, isLinePaid }: LineResultRowProps) {
   return (
     <OutcomeRow
       result={result}
-      outcome={describeFailure(refusalMessage, isLinePaid)}
+      outcome={getFailedLineOutcome(refusalMessage, isLinePaid)}
       onPress={() => router.navigate(`/pay-bill?lineId=${line.id}`)}
     />
   );
@@ -55,7 +55,7 @@ function AttemptRow({
       result={{ ...result, totalFils: request.quotedTotalFils }}
       outcome={
         failureReason
-          ? describeFailure(localizeText(failureReason), isLinePaid)
+          ? getFailedLineOutcome(localizeText(failureReason), isLinePaid)
           : describeProgress(query.data, hasTimedOut)
       }
       onPress={() => openResult(idempotencyKey, { intent: request.intent })}
@@ -95,7 +95,7 @@ function OutcomeRow({
   );
 }
 
-function describeFailure(reason: string, isLinePaid: boolean): Outcome {
+function getFailedLineOutcome(reason: string, isLinePaid: boolean): Outcome {
   return isLinePaid
     ? {
         label: t('bills.statuses.paid'),

@@ -12,14 +12,14 @@ export function OrderWatcher({ idempotencyKey }: { idempotencyKey: string }) {
   useEffect(() => {
     if (!transaction || transaction.status === 'pending') return;
     const hasFailed = transaction.status === 'failed';
-    showSnackbar(hasFailed ? describeFailure(transaction) : describeSuccess(transaction));
+    showSnackbar(hasFailed ? describeFailedOrder(transaction) : describeSuccess(transaction));
     unwatchOrder(idempotencyKey);
   }, [idempotencyKey, transaction]);
 
   return null;
 }
 
-function describeFailure({ failureReason, amountFils, feeFils }: Transaction): string {
+function describeFailedOrder({ failureReason, amountFils, feeFils }: Transaction): string {
   const reason = failureReason ? localizeText(failureReason) : t('common.unexpectedError');
   return amountFils + feeFils > 0 ? `${reason} ${t('services.refunded')}` : reason;
 }

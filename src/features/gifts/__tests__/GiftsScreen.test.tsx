@@ -1,8 +1,9 @@
-import { fireEvent, screen } from 'expo-router/testing-library';
+import { screen } from 'expo-router/testing-library';
 
+import type { Line } from '@/data/api/schema';
 import { buildGift, createOrderServer } from '@test/orderRecords';
 import { buildLine } from '@test/records';
-import { advanceTime, pressButton, renderApp, typeText } from '@test/renderApp';
+import { advanceTime, pressButton, pressControl, renderApp, typeText } from '@test/renderApp';
 
 const WORK_LINE = buildLine({
   id: 'line-2',
@@ -17,11 +18,6 @@ async function openGifts(query = '', server = createOrderServer()) {
   return server;
 }
 
-async function selectOption(role: string, name: string | RegExp) {
-  fireEvent.press(screen.getAllByRole(role, { name })[0]);
-  await advanceTime();
-}
-
 it.each([
   ['type=credit&amount=2.5', { giftType: 'credit', amountFils: 2500 }],
   ['type=bill&amount=32.85', { giftType: 'bill', amountFils: 32_850 }],
@@ -32,7 +28,7 @@ it.each([
 ])('quotes the gift of the route %s', async (query, expectedFields) => {
   const server = await openGifts(`?to=780000204&${query}`);
   await pressButton('Review gift');
-  expect(server.listRequests('post', '/v1/quotes')[0].body).toEqual({
+  expect(server.listRequests('post', '/v1/quotes')[0]?.body).toEqual({
     type: 'gift',
     lineId: 'line-1',
     targetMsisdn: '780000204',
@@ -44,10 +40,10 @@ it.each([
 it('accepts a number and an amount in Arabic digits', async () => {
   const server = await openGifts();
   await typeText('To', '+٩٦٢ ٧٨ ٠٠٠ ٠٢٠٤');
-  await selectOption('radio', 'Credit');
+  await pressControl('radio', 'Credit');
   await typeText('Amount in JOD', '٢٫٥');
   await pressButton('Review gift');
-  expect(server.listRequests('post', '/v1/quotes')[0].body).toMatchObject({
+  expect(server.listRequests('post', '/v1/quotes')[0]?.body).toMatchObject({
     targetMsisdn: '780000204',
     amountFils: 2500,
   });
@@ -83,23 +79,23 @@ it('disables the review of a data size that the tariff lacks', async () => {
 
 it("adds the tariff's fee to the price", async () => {
   await openGifts();
-  await selectOption('radio', '1 GB');
+  await pressControl('radio', '1 GB');
   expect(screen.getByText('1.600 JOD')).toBeVisible();
 });
 
 it('pays by card after the sender changes to a billed line', async () => {
   const server = await openGifts('?to=780000204', createOrderServer([buildLine(), WORK_LINE]));
   await pressButton(/From My line/);
-  await selectOption('radio', /Postpaid/);
+  await pressControl('radio', /Postpaid/);
   await pressButton('Review gift');
-  expect(server.listRequests('post', '/v1/quotes')[0].body).toMatchObject({
+  expect(server.listRequests('post', '/v1/quotes')[0]?.body).toMatchObject({
     lineId: 'line-2',
     method: 'card',
     savedCardId: 'card-1',
   });
 });
 
-it.each([{ deferredDebtFils: 5000 }, { status: 'suspended' }])(
+it.each<Partial<Line>>([{ deferredDebtFils: 5000 }, { status: 'suspended' }])(
   'disables sending from a line with %j',
   async overrides => {
     await openGifts('?to=780000204', createOrderServer([buildLine(overrides)]));
@@ -117,8 +113,8 @@ it('clears the recipient after sending', async () => {
 it('keeps the input while the other tab is open', async () => {
   await openGifts();
   await typeText('To', '078');
-  await selectOption('tab', 'Received');
-  await selectOption('tab', 'Send');
+  await pressControl('tab', 'Received');
+  await pressControl('tab', 'Send');
   expect(screen.getByLabelText('To')).toHaveDisplayValue('078');
 });
 
@@ -126,7 +122,7 @@ it('fills in a recent recipient', async () => {
   const server = createOrderServer();
   server.setResponse('get', '/v1/gifts', () => ({ items: [buildGift()] }));
   await openGifts('', server);
-  await selectOption('radio', /078 000 0204/);
+  await pressControl('radio', /078 000 0204/);
   expect(screen.getByLabelText('To')).toHaveDisplayValue('078 000 0204');
 });
 

@@ -35,7 +35,7 @@ export function GiftList({ direction, hint, emptyState }: GiftListProps) {
             <Button
               variant="secondary"
               requiresConnection
-              label={t('gifts.showMore')}
+              label={t('common.showMore')}
               isLoading={query.isFetchingNextPage}
               onPress={query.fetchNextPage}
             />

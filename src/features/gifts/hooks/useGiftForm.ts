@@ -1,6 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useController, useForm } from 'react-hook-form';
 import { z } from 'zod';
+import { createMsisdnSchema } from '@/components/lines/msisdnSchema';
 import type { GiftTariff, Line, PaymentIntent } from '@/data/api/schema';
 import { formatMsisdnForInput, parseMsisdn } from '@/domain/lines/msisdn';
 import { createAmountSchema } from '@/domain/money/amountSchema';
@@ -68,11 +69,7 @@ export function useGiftForm(params: GiftParams, sender: Line, tariffs: GiftTarif
 // AmountField validates the amount while it is typed, with the limits of the gift type.
 function createGiftSchema(senderMsisdn: string) {
   return z.object({
-    recipient: z
-      .string()
-      .transform(parseMsisdn)
-      .pipe(z.string(t('common.numberInvalid')))
-      .refine(msisdn => msisdn !== senderMsisdn, t('gifts.sameLine')),
+    recipient: createMsisdnSchema().refine(msisdn => msisdn !== senderMsisdn, t('gifts.sameLine')),
     giftType: z.enum(GIFT_TYPES),
     amount: z.string(),
     dataMB: z.number(),

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
+import { formatLineTypes } from '@/components/lines/lineLabels';
 import { showSnackbar } from '@/components/Snackbar';
 import { useActiveLine } from '@/data/activeLine';
 import { useSessionStore } from '@/data/session';
@@ -30,7 +31,7 @@ export function FaqActionButton({ actionKey }: { actionKey: ActionKey }) {
   }
 
   if (isSignedIn && !appliesToLineType(actionKey, lineType)) {
-    const types = lineTypes.map(type => t(`lines.types.${type}`)).join(t('common.comma'));
+    const types = formatLineTypes(lineTypes);
     return <Banner tone="info" message={t('help.otherLineTypes', { action: label, types })} />;
   }
   return (

@@ -2,21 +2,17 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEvent, screen } from 'expo-router/testing-library';
 
 import { usePreferencesStore } from '@/data/preferences';
+import type { FakeServer } from '@test/fakeServer';
 import { buildHome, buildLine, buildTransaction } from '@test/records';
-import { advanceTime, pressButton, renderApp, typeText } from '@test/renderApp';
+import { advanceTime, pressButton, pressControl, renderApp, typeText } from '@test/renderApp';
 import { createHistoryServer } from './historyServer';
 
 function renderHistory(server = createHistoryServer()) {
   return renderApp({ path: '/history', server });
 }
 
-function listQueries(server) {
+function listQueries(server: FakeServer) {
   return server.listRequests('get', '/v1/transactions').map(request => request.query);
-}
-
-async function selectRadio(name) {
-  fireEvent.press(screen.getByRole('radio', { name }));
-  await advanceTime();
 }
 
 async function scrollToEnd() {
@@ -62,11 +58,16 @@ it('names the line of a row when the user has several', async () => {
 it.each([
   ['credit', '\u2066+5.000\u2069'],
   ['data', '5.000'],
-])('signs a received %s gift only if it raised the balance', async (giftType, expected) => {
-  await renderHistory(createHistoryServer([buildTransaction({ type: 'gift_received', giftType })]));
+] as const)(
+  'signs a received %s gift only if it raised the balance',
+  async (giftType, expected) => {
+    await renderHistory(
+      createHistoryServer([buildTransaction({ type: 'gift_received', giftType })]),
+    );
 
-  expect(screen.getByText(expected)).toBeOnTheScreen();
-});
+    expect(screen.getByText(expected)).toBeOnTheScreen();
+  },
+);
 
 it('mounts a bounded number of 10,000 rows', async () => {
   const items = Array.from({ length: 10_000 }, (_, index) => buildTransaction({ id: `${index}` }));
@@ -114,7 +115,7 @@ it('requests the dates of a preset', async () => {
   const { server } = await renderHistory();
 
   await pressButton('All time');
-  await selectRadio('Last month');
+  await pressControl('radio', 'Last month');
 
   expect(listQueries(server).at(-1)).toEqual({ from: '2026-12-01', to: '2026-12-31' });
 });
@@ -123,7 +124,7 @@ it('requests every type of a category', async () => {
   const { server } = await renderHistory();
 
   await pressButton('All types');
-  await selectRadio('Renewals');
+  await pressControl('radio', 'Renewals');
 
   expect(listQueries(server).at(-1)).toEqual({ type: ['renewal', 'renewal_deferred'] });
 });
@@ -153,7 +154,7 @@ it('searches once, after typing pauses', async () => {
 it('breaks down the month of a selected column', async () => {
   await renderHistory();
 
-  await selectRadio('December 2026: 29.150 JOD');
+  await pressControl('radio', 'December 2026: 29.150 JOD');
 
   expect(screen.getByText('Bill payments')).toBeVisible();
 });
@@ -161,7 +162,7 @@ it('breaks down the month of a selected column', async () => {
 it('charts spending from the balance on request', async () => {
   await renderHistory();
 
-  await selectRadio('From balance');
+  await pressControl('radio', 'From balance');
 
   expect(screen.getByRole('radio', { name: 'January 2027: 16.600 JOD' })).toBeChecked();
 });

@@ -125,14 +125,14 @@ it('does not title the PDF of a failed payment "Receipt"', async () => {
 
   await pressButton('Share details');
 
-  expect(device.documents.shareAsPdf.mock.lastCall[0].html).toContain(
+  expect(jest.mocked(device.documents.shareAsPdf).mock.lastCall![0].html).toContain(
     '<h1>Transaction details</h1>',
   );
 });
 
 it('reports a PDF that the phone could not create', async () => {
   const { device } = await renderTransaction();
-  device.documents.shareAsPdf.mockRejectedValue(new Error('disk is full'));
+  jest.mocked(device.documents.shareAsPdf).mockRejectedValue(new Error('disk is full'));
 
   await pressButton('Share receipt');
 

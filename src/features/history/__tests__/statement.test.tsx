@@ -27,7 +27,7 @@ it('lists every page in the PDF', async () => {
 
   await pressButton('Share statement');
 
-  const { html } = device.documents.shareAsPdf.mock.lastCall[0];
+  const { html } = jest.mocked(device.documents.shareAsPdf).mock.lastCall![0];
   expect(html.match(/SL-[\w-]+/g)).toEqual(['SL-3333-3333', 'SL-2222-2222']);
 });
 
@@ -40,7 +40,9 @@ it('escapes a nickname in the PDF', async () => {
 
   await pressButton('Share statement');
 
-  expect(device.documents.shareAsPdf.mock.lastCall[0].html).toContain('&#60;b&#62;Dad');
+  expect(jest.mocked(device.documents.shareAsPdf).mock.lastCall![0].html).toContain(
+    '&#60;b&#62;Dad',
+  );
 });
 
 it('downloads the last 24 months as CSV with the token in a header', async () => {
@@ -50,7 +52,7 @@ it('downloads the last 24 months as CSV with the token in a header', async () =>
 
   await shareCsv();
 
-  const [{ query, headers }] = server.listRequests('get', '/v1/statement');
+  const { query, headers } = server.listRequests('get', '/v1/statement')[0]!;
   expect(query).toEqual({ from: '2025-01-10', to: '2027-01-09' });
   expect(headers.Authorization).toBe('Bearer token-1');
   expect(device.documents.shareFile).toHaveBeenCalledWith({
@@ -65,11 +67,14 @@ it("shows the server's message when a download is refused", async () => {
   const problem = { status: 422, code: 'statement_too_long', detail: 'اختر فترة أقصر.' };
   const response = {
     status: 422,
+    statusText: 'Unprocessable Content',
     headers: { 'content-type': 'application/problem+json' },
     data: new TextEncoder().encode(JSON.stringify(problem)),
   };
   httpClient.defaults.adapter = config =>
-    Promise.reject(new AxiosError('Refused', undefined, config, undefined, response));
+    Promise.reject(
+      new AxiosError('Refused', undefined, config, undefined, { ...response, config }),
+    );
 
   await shareCsv();
 
@@ -91,7 +96,7 @@ it('shares nothing when the user signs out during the download', async () => {
 
 it('deletes the shared files at sign-out', async () => {
   const { device } = await renderStatementSheet();
-  device.documents.deleteFiles.mockClear();
+  jest.mocked(device.documents.deleteFiles).mockClear();
 
   await act(() => clearSession(device.tokenStorage));
 

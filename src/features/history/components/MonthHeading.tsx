@@ -4,7 +4,8 @@ import { SupportingText } from '@/components/Text';
 import type { MonthTotal } from '@/data/api/schema';
 import { Column } from '@/design-system/layout';
 import { CARD_GAP } from '@/design-system/metrics';
-import { describeMonthTotal, formatMonth } from '../monthLabels';
+import { formatMonth } from '@/i18n/dates';
+import { describeMonthTotal } from '../monthLabels';
 
 export function MonthHeading({ month, total }: { month: string; total: MonthTotal | undefined }) {
   const maskAmounts = useAmountMask();

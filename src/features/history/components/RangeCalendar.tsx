@@ -8,11 +8,11 @@ import { Icon } from '@/components/Icon';
 import { SupportingText, Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { Column, Row } from '@/design-system/layout';
-import { MONTH_FORMAT, type DateRange } from '@/domain/history/periods';
+import { type DateRange } from '@/domain/history/periods';
 import { addDateToRange, buildMonthGrid } from '@/domain/history/rangeCalendar';
-import { toAmmanTime } from '@/domain/time/calendar';
+import { addMonths, MONTH_FORMAT, toAmmanTime } from '@/domain/time/calendar';
 import { t } from '@/i18n';
-import { formatMonth } from '../monthLabels';
+import { formatMonth } from '@/i18n/dates';
 import { CalendarDay } from './CalendarDay';
 
 const MONTH_STEPS = {
@@ -35,7 +35,7 @@ export function RangeCalendar({ range, today, onChange }: RangeCalendarProps) {
 
   function renderStepButton(step: keyof typeof MONTH_STEPS) {
     const { icon, monthCount } = MONTH_STEPS[step];
-    const targetMonth = toAmmanTime(month).add(monthCount, 'month').format(MONTH_FORMAT);
+    const targetMonth = addMonths(month, monthCount);
     const isDisabled = monthCount > 0 && month === currentMonth;
     return (
       <Touchable

@@ -8,10 +8,9 @@ import { SupportingText, Text } from '@/components/Text';
 import type { TransactionSummary } from '@/data/api/schema';
 import { Column, Row } from '@/design-system/layout';
 import { useColors } from '@/design-system/useColors';
-import { isRtl, t } from '@/i18n';
-import { formatWithPattern } from '@/i18n/dates';
+import { t } from '@/i18n';
+import { formatMonth, formatMonthAxisLabel } from '@/i18n/dates';
 import { formatJod } from '@/i18n/quantities';
-import { formatMonth } from '../monthLabels';
 import { listCategoryTotals, MEASURES, type Measure } from '../spending';
 
 interface SpendingChartProps {
@@ -39,7 +38,7 @@ export function SpendingChart({ summary, months }: SpendingChartProps) {
       value: fils,
       tone,
     })),
-    axisLabel: isRtl() ? formatWithPattern(month, 'M') : formatMonth(month).charAt(0),
+    axisLabel: formatMonthAxisLabel(month),
     description: t('history.chart.column', {
       month: formatMonth(month),
       amount: formatMonthAmount(month),

@@ -1,10 +1,11 @@
 import { screen } from 'expo-router/testing-library';
 
+import type { Line } from '@/data/api/schema';
 import { FakeServer } from '@test/fakeServer';
 import { buildHome, buildLine } from '@test/records';
 import { advanceTime, pressButton, renderApp } from '@test/renderApp';
 
-function renderHomeWithLine(overrides) {
+function renderHomeWithLine(overrides: Partial<Line>) {
   const server = new FakeServer();
   server.setResponse('get', '/v1/home', () => buildHome({ lines: [buildLine(overrides)] }));
   return renderApp({ server });

@@ -23,7 +23,7 @@ it.each([
 ])('with a balance of %d, "%s" sends payLater %s', async (balanceFils, label, payLater) => {
   const server = await openRenewSheet({ balanceFils });
   await pressButton(label);
-  expect(server.listRequests('post', '/v1/transactions')[0].body).toMatchObject({
+  expect(server.listRequests('post', '/v1/transactions')[0]?.body).toMatchObject({
     intent: { type: 'renewal', lineId: 'line-1', method: 'balance', payLater },
     quotedTotalFils: 5000,
   });
@@ -70,7 +70,7 @@ it("renews the route's line rather than the active one", async () => {
   const server = createOrderServer([buildLine(), buildLine({ id: 'line-2', msisdn: '790000102' })]);
   await renderApp({ path: '/line?sheet=renew&lineId=line-2', server });
   await pressButton('Renew now');
-  expect(server.listRequests('post', '/v1/transactions')[0].body.intent.lineId).toBe('line-2');
+  expect(server.listRequests('post', '/v1/transactions')[0]?.body.intent.lineId).toBe('line-2');
 });
 
 it('opens from the result of recharging a line that is due', async () => {

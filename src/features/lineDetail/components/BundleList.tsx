@@ -8,7 +8,7 @@ import { useCurrentTime } from '@/components/useCurrentTime';
 import type { Bundle } from '@/data/api/schema';
 import { Column, Row } from '@/design-system/layout';
 import { joinParts } from '@/domain/text/bidi';
-import { countDaysUntil } from '@/domain/time/calendar';
+import { countDaysUntil, getLastValidTime } from '@/domain/time/calendar';
 import { localizeText, t } from '@/i18n';
 import { formatDayAndMonth } from '@/i18n/dates';
 import { formatDataSize } from '@/i18n/quantities';
@@ -73,8 +73,7 @@ function isMetered(bundle: Bundle): boolean {
 }
 
 function describeBundle(bundle: Bundle, now: number): string {
-  // expiresAt is exclusive: a bundle that expires at midnight is valid until the previous day.
-  const lastValidAt = Date.parse(bundle.expiresAt) - 1;
+  const lastValidAt = getLastValidTime(bundle.expiresAt);
   const dayCount = countDaysUntil(lastValidAt, now) + 1;
   const hasDailyAllowance = bundle.kind === 'data' && dayCount > 1 && bundle.remaining >= dayCount;
   return joinParts(

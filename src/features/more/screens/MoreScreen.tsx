@@ -8,12 +8,12 @@ import { SignOutItem } from '@/features/auth';
 import { t } from '@/i18n';
 import { ACTION_REGISTRY, type ActionKey } from '@/navigation/actions';
 import { useOpenAction } from '@/navigation/useOpenAction';
-import { AccountCard } from '../components/AccountCard';
+import { SignedInUserCard } from '../components/SignedInUserCard';
 
 export function MoreScreen() {
   return (
     <ScreenLayout header={<TitleBar kind="tab" title={t('shell.tabs.more')} />}>
-      <AccountCard />
+      <SignedInUserCard />
       <ActionSection
         actionKeys={['view_lines', 'manage_services', 'send_gift', 'payment_history', 'open_shop']}
       />

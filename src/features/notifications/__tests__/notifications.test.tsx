@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { act, screen } from 'expo-router/testing-library';
 
 import type { Notification } from '@/data/api/schema';
 import type { PushMessage } from '@/device/pushService';
@@ -6,7 +6,7 @@ import { createFakeDevice } from '@test/fakeDevice';
 import { FakePushService } from '@test/fakePushService';
 import { FakeServer } from '@test/fakeServer';
 import { buildHome, buildLine } from '@test/records';
-import { advanceTime, pressButton, renderApp } from '@test/renderApp';
+import { advanceTime, pressButton, pressControl, renderApp } from '@test/renderApp';
 
 const NOTIFICATION: Notification = {
   id: 'notification-1',
@@ -62,17 +62,12 @@ describe('the inbox', () => {
 });
 
 describe('preferences', () => {
-  async function pressSwitch(name: RegExp) {
-    fireEvent.press(screen.getByRole('switch', { name }));
-    await advanceTime();
-  }
-
   it('keeps both of two quick changes', async () => {
     const { server } = await renderApp({ path: '/settings/notifications', server: createServer() });
     server.delayMs = 1000;
 
-    await pressSwitch(/^Gifts/);
-    await pressSwitch(/^Bills/);
+    await pressControl('switch', /^Gifts/);
+    await pressControl('switch', /^Bills/);
     await advanceTime(2000);
 
     const lastRequest = server.listRequests('put', '/v1/me/notification-preferences').at(-1);
@@ -83,7 +78,7 @@ describe('preferences', () => {
     const { server } = await renderApp({ path: '/settings/notifications', server: createServer() });
     server.setNetworkFailure('put', '/v1/me/notification-preferences');
 
-    await pressSwitch(/^Gifts/);
+    await pressControl('switch', /^Gifts/);
 
     expect(screen.getByRole('switch', { name: /^Gifts/ })).toBeChecked();
     expect(screen.getByText(/^No connection/)).toBeVisible();

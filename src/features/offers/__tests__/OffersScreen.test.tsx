@@ -1,14 +1,15 @@
 import { fireEvent, screen } from 'expo-router/testing-library';
 
+import type { Offer } from '@/data/api/schema';
 import { createOrderServer, PHONE_OFFER } from '@test/orderRecords';
 import { buildLine } from '@test/records';
 import { advanceTime, renderApp } from '@test/renderApp';
 
-const WATCH_OFFER = {
+const WATCH_OFFER: Offer = {
   ...PHONE_OFFER,
   id: 'watch',
   deviceKind: 'watch',
-  deviceName: { en: 'Watch GT 5' },
+  deviceName: { en: 'Watch GT 5', ar: 'Watch GT 5' },
 };
 
 async function openOffers(query = '', lines = [buildLine({ type: 'postpaid' })]) {

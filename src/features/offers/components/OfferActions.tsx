@@ -22,7 +22,7 @@ export function OfferActions({ offerId, isCompact, onNavigate }: OfferActionsPro
 
   function openTerms() {
     const path = `/v1/catalog/offers/${encodeURIComponent(offerId)}/terms?language=${getLanguage()}`;
-    openBrowserAsync(buildApiUrl(path)).catch(() => showSnackbar(t('shop.linkFailed')));
+    openBrowserAsync(buildApiUrl(path)).catch(() => showSnackbar(t('common.noAppForLink')));
   }
 
   return (

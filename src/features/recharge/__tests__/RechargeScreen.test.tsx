@@ -17,7 +17,7 @@ it('quotes an amount typed in Arabic digits', async () => {
   await typeText('Amount in JOD', '٥٫٥');
   await pressButton('Pay 5.500 JOD');
 
-  expect(server.listRequests('post', '/v1/quotes')[0].body.amountFils).toBe(5500);
+  expect(server.listRequests('post', '/v1/quotes')[0]?.body.amountFils).toBe(5500);
 });
 
 it('disables redemption until the voucher has 14 digits', async () => {
@@ -30,7 +30,9 @@ it('disables redemption until the voucher has 14 digits', async () => {
 
 it('fills in the mobile number of a picked contact', async () => {
   const { device } = await renderApp({ path: '/recharge' });
-  device.contacts.pickPhoneNumbers.mockResolvedValue(['06 500 1234', '+962-78-555-1234']);
+  jest
+    .mocked(device.contacts.pickPhoneNumbers)
+    .mockResolvedValue(['06 500 1234', '+962-78-555-1234']);
 
   await pressButton('Change');
   await pressButton('Choose a contact');
@@ -40,7 +42,7 @@ it('fills in the mobile number of a picked contact', async () => {
 
 it('links to Settings when contacts are denied', async () => {
   const { device } = await renderApp({ path: '/recharge' });
-  device.contacts.pickPhoneNumbers.mockResolvedValue('denied');
+  jest.mocked(device.contacts.pickPhoneNumbers).mockResolvedValue('denied');
 
   await pressButton('Change');
   await pressButton('Choose a contact');

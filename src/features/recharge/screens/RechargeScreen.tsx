@@ -17,7 +17,12 @@ import {
   DEFAULT_RECHARGE_FILS,
   RECHARGE_LIMITS,
 } from '@/domain/money/amountSchema';
-import { openCheckout, PaymentSourceField, usePaymentSource } from '@/features/checkout';
+import {
+  getPayLabel,
+  openCheckout,
+  PaymentSourceField,
+  usePaymentSource,
+} from '@/features/checkout';
 import { t } from '@/i18n';
 import { formatJod } from '@/i18n/quantities';
 import { RechargeTarget } from '../components/RechargeTarget';
@@ -83,12 +88,6 @@ export function RechargeScreen() {
       <PaymentSourceField source={source} acceptsVoucher />
     </ScreenLayout>
   );
-}
-
-function getPayLabel(amountFils: number | undefined): string {
-  return amountFils
-    ? t('recharge.payAmount', { amount: formatJod(amountFils) })
-    : t('recharge.pay');
 }
 
 function describeEffect(line: Line, amountFils: number): string {

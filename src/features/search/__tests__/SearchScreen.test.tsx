@@ -180,3 +180,11 @@ describe('recent searches', () => {
     expect(screen.queryByText('Recent')).toBeNull();
   });
 });
+
+it('names the day before a midnight expiry as the last valid day of the data', async () => {
+  const units = buildLine().units.map(unit => ({ ...unit, expiresAt: '2027-01-21T21:00:00Z' }));
+
+  await searchFor('how much data is left', createSearchServer([buildLine({ units })]));
+
+  expect(screen.getByText(/valid until 21 Jan/i)).toBeVisible();
+});

@@ -15,10 +15,14 @@ import { formatMsisdn } from '@/domain/lines/msisdn';
 import { buildExcerpt, type TextSegment } from '@/domain/search/highlightMatches';
 import { isolateLtr, joinParts } from '@/domain/text/bidi';
 import { describeInvoiceStatus } from '@/features/bills';
-import { CATEGORY_ICONS, describePrice, parseCategory } from '@/features/services';
+import {
+  SERVICE_CATEGORY_ICONS,
+  describeServicePrice,
+  parseServiceCategory,
+} from '@/features/services';
 import { StoreStatusText } from '@/features/stores';
 import { localizeText, t } from '@/i18n';
-import { formatWithPattern } from '@/i18n/dates';
+import { formatMonth } from '@/i18n/dates';
 import { formatJod } from '@/i18n/quantities';
 import { ACTION_REGISTRY } from '@/navigation/actions';
 import type { SearchResult } from '../searchResults';
@@ -73,9 +77,9 @@ function buildRowContent({ result, activeLineId, highlightText }: ResultRowProps
     }
     case 'service':
       return {
-        leading: <TintedIcon {...CATEGORY_ICONS[parseCategory(item.category)]} />,
+        leading: <TintedIcon {...SERVICE_CATEGORY_ICONS[parseServiceCategory(item.category)]} />,
         title: localizeText(item.name),
-        subtitle: describePrice(item),
+        subtitle: describeServicePrice(item),
         trailing: activeLineId && <ServiceResultState lineId={activeLineId} serviceId={item.id} />,
       };
     case 'offer': {
@@ -103,7 +107,7 @@ function buildRowContent({ result, activeLineId, highlightText }: ResultRowProps
       const { label, tone } = describeInvoiceStatus(item);
       return {
         leading: <TintedIcon icon={ReceiptText} tone={tone} />,
-        title: formatWithPattern(item.month, 'MMMM YYYY'),
+        title: formatMonth(item.month),
         subtitle: label,
         trailing: <AmountText fils={item.amountFils} />,
       };

@@ -67,7 +67,7 @@ export function ScopedResults({ group, renderRow }: { group: ResultGroup; render
       {group.results.length > rowCount && (
         <Button
           variant="secondary"
-          label={t('search.showMore')}
+          label={t('common.showMore')}
           onPress={() => setRowCount(rowCount + PAGE_ROW_COUNT)}
         />
       )}

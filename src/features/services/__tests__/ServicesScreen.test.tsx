@@ -1,5 +1,5 @@
 import { onlineManager } from '@tanstack/react-query';
-import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { act, screen } from 'expo-router/testing-library';
 
 import { usePaymentAttemptStore } from '@/data/paymentAttempts';
 import type { FakeServer } from '@test/fakeServer';
@@ -11,7 +11,7 @@ import {
   NIGHT_SERVICE,
 } from '@test/orderRecords';
 import { buildLine, buildTransaction } from '@test/records';
-import { advanceTime, pressButton, renderApp } from '@test/renderApp';
+import { advanceTime, pressButton, pressControl, renderApp } from '@test/renderApp';
 
 const REJECTION = { en: 'The network declined it.', ar: 'رفضته الشبكة.' };
 
@@ -38,14 +38,9 @@ async function openServices(path = '/services') {
   await advanceTime();
 }
 
-async function toggleService() {
-  fireEvent.press(screen.getByRole('switch', { name: 'Night internet' }));
-  await advanceTime();
-}
-
 async function startActivation() {
   await openServices();
-  await toggleService();
+  await pressControl('switch', 'Night internet');
   setOrder({ status: 'pending' });
   setLineService({ state: 'activating' });
   await pressButton(/^Confirm/);
@@ -97,8 +92,8 @@ it('says that a rejected activation was refunded', async () => {
 it('quotes a deactivation for an active service', async () => {
   setLineService({ state: 'active' });
   await openServices();
-  await toggleService();
-  expect(server.listRequests('post', '/v1/quotes')[0].body).toEqual({
+  await pressControl('switch', 'Night internet');
+  expect(server.listRequests('post', '/v1/quotes')[0]?.body).toEqual({
     type: 'service_change',
     lineId: 'line-1',
     serviceId: 'data_night',
@@ -111,14 +106,14 @@ it('tells a billed line that it pays on its next bill', async () => {
   server = createOrderServer([buildLine({ type: 'postpaid' })]);
   server.setResponse('post', '/v1/quotes', () => buildQuote({ amountFils: 0, totalFils: 0 }));
   await openServices();
-  await toggleService();
+  await pressControl('switch', 'Night internet');
   expect(screen.getByText('Your next bill')).toBeVisible();
 });
 
 it('offers a recharge when the balance is insufficient', async () => {
   server.setRefusal('post', '/v1/quotes', { code: 'balance_insufficient' });
   await openServices();
-  await toggleService();
+  await pressControl('switch', 'Night internet');
   await pressButton('Recharge');
   expect(screen).toHavePathnameWithParams('/recharge?to=790000101');
 });
@@ -154,7 +149,7 @@ it('says so when a linked service is not offered for the line type', async () =>
 it('says "No connection" instead of quoting while offline', async () => {
   await openServices();
   act(() => onlineManager.setOnline(false));
-  await toggleService();
+  await pressControl('switch', 'Night internet');
   expect(screen.getByText('No connection')).toBeVisible();
   expect(server.listRequests('post', '/v1/quotes')).toEqual([]);
 });

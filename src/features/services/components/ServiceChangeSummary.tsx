@@ -8,8 +8,8 @@ import type { Line, Quote } from '@/data/api/schema';
 import { isBilled } from '@/domain/lines/lineType';
 import { localizeText, t } from '@/i18n';
 import { formatJod } from '@/i18n/quantities';
-import { CATEGORY_ICONS } from '../categories';
-import { describePrice, getAvailableChange, type ServiceEntry } from '../serviceEntries';
+import { SERVICE_CATEGORY_ICONS } from '../categories';
+import { describeServicePrice, getAvailableChange, type ServiceEntry } from '../serviceEntries';
 
 interface ServiceChangeSummaryProps {
   line: Line;
@@ -27,7 +27,7 @@ export function ServiceChangeSummary({ line, entry, quote }: ServiceChangeSummar
     <>
       <ListSection>
         <ListItem
-          leading={<TintedIcon {...CATEGORY_ICONS[entry.category]} />}
+          leading={<TintedIcon {...SERVICE_CATEGORY_ICONS[entry.category]} />}
           title={localizeText(entry.name)}
           subtitle={entry.description && localizeText(entry.description)}
         />
@@ -35,7 +35,10 @@ export function ServiceChangeSummary({ line, entry, quote }: ServiceChangeSummar
       <ListSection>
         <ValueRow label={t('renewal.line')} value={describeNumber(line.msisdn, [line])} />
         {!isDeactivation && (
-          <ValueRow label={t('services.price')} value={describePrice({ ...entry, priceFils })} />
+          <ValueRow
+            label={t('services.price')}
+            value={describeServicePrice({ ...entry, priceFils })}
+          />
         )}
         {isCharged && (
           <ValueRow

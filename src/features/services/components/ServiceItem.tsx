@@ -5,8 +5,8 @@ import { TintedIcon } from '@/components/TintedIcon';
 import { joinParts } from '@/domain/text/bidi';
 import { localizeText, t } from '@/i18n';
 import { formatDayAndMonth } from '@/i18n/dates';
-import { CATEGORY_ICONS } from '../categories';
-import { describePrice, type ServiceEntry } from '../serviceEntries';
+import { SERVICE_CATEGORY_ICONS } from '../categories';
+import { describeServicePrice, type ServiceEntry } from '../serviceEntries';
 
 interface ServiceItemProps {
   entry: ServiceEntry;
@@ -21,11 +21,11 @@ export function ServiceItem({ entry, showsRenewal, ...itemProps }: ServiceItemPr
   return (
     <ListItem
       {...itemProps}
-      leading={<TintedIcon {...CATEGORY_ICONS[entry.category]} />}
+      leading={<TintedIcon {...SERVICE_CATEGORY_ICONS[entry.category]} />}
       title={localizeText(entry.name)}
       subtitle={
         <>
-          {joinParts(showsRenewal && renewal, describePrice(entry))}
+          {joinParts(showsRenewal && renewal, describeServicePrice(entry))}
           {failureReason && (
             <SupportingText color="error">{`\n${localizeText(failureReason)}`}</SupportingText>
           )}

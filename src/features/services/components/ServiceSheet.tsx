@@ -10,10 +10,10 @@ import type { Line } from '@/data/api/schema';
 import { isServicePending } from '@/data/queries/lineDetail';
 import { localizeText, t } from '@/i18n';
 import { formatDayAndMonth } from '@/i18n/dates';
-import { CATEGORY_ICONS } from '../categories';
+import { SERVICE_CATEGORY_ICONS } from '../categories';
 import { confirmServiceChange } from '../confirmServiceChange';
 import {
-  describePrice,
+  describeServicePrice,
   getAvailableChange,
   isSubscribed,
   type ServiceEntry,
@@ -38,12 +38,12 @@ export function ServiceSheet({ line, entry, onClose }: ServiceSheetProps) {
     <Sheet
       title={localizeText(entry.name)}
       subtitle={t(`services.categories.${entry.category}`)}
-      titleTrailing={<TintedIcon {...CATEGORY_ICONS[entry.category]} size={48} />}
+      titleTrailing={<TintedIcon {...SERVICE_CATEGORY_ICONS[entry.category]} size={48} />}
       onClose={onClose}
     >
       {description && <Text style={{ paddingHorizontal: 4 }}>{localizeText(description)}</Text>}
       <ListSection>
-        <ValueRow label={t('services.price')} value={describePrice(entry)} />
+        <ValueRow label={t('services.price')} value={describeServicePrice(entry)} />
         {unitKind && unitAmount !== undefined && (
           <ValueRow
             label={t('services.includes')}

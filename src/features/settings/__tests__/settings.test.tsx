@@ -1,19 +1,14 @@
-import { fireEvent, screen } from 'expo-router/testing-library';
+import { screen } from 'expo-router/testing-library';
 
 import { FakeServer } from '@test/fakeServer';
 import { SAVED_CARD } from '@test/records';
-import { advanceTime, pressButton, renderApp, typeText } from '@test/renderApp';
-
-async function selectOption(name: string) {
-  fireEvent.press(screen.getByRole('radio', { name }));
-  await advanceTime();
-}
+import { pressButton, pressControl, renderApp, typeText } from '@test/renderApp';
 
 describe('language', () => {
   it('reloads once, even if the phone ignores the new direction', async () => {
     const { device } = await renderApp({ path: '/settings?sheet=language' });
 
-    await selectOption('العربية');
+    await pressControl('radio', 'العربية');
     screen.unmount();
     await renderApp({ path: '/settings', device });
 
@@ -24,7 +19,7 @@ describe('language', () => {
   it('does not reload for the current language', async () => {
     const { device } = await renderApp({ path: '/settings?sheet=language' });
 
-    await selectOption('English');
+    await pressControl('radio', 'English');
 
     expect(device.layoutDirection.reloadWithDirection).not.toHaveBeenCalled();
   });

@@ -8,7 +8,7 @@ import { advanceTime, pressButton, renderApp } from '@test/renderApp';
 const getWebView = () => screen.getByLabelText('Web view');
 
 function openShop(query = '') {
-  Linking.openURL.mockReset().mockResolvedValue(true);
+  jest.mocked(Linking.openURL).mockReset().mockResolvedValue(true);
   return renderApp({ path: `/shop${query}`, server: createOrderServer() });
 }
 

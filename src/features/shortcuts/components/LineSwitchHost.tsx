@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { useEffect } from 'react';
 
 import { Button } from '@/components/Button';
+import { formatLineTypes } from '@/components/lines/lineLabels';
 import { LineRadioList } from '@/components/lines/LineRadioList';
 import { Sheet } from '@/components/Sheet';
 import { setActiveLine } from '@/data/activeLine';
@@ -48,7 +49,7 @@ function AddLineSheet({ actionKey }: { actionKey: ActionKey }) {
   const { lineTypes = [] } = ACTION_REGISTRY[actionKey];
   const message = t('shortcuts.lineSwitch.addMessage', {
     action: t(`actions.${actionKey}.title`),
-    types: lineTypes.map(type => t(`lines.types.${type}`)).join(t('common.comma')),
+    types: formatLineTypes(lineTypes),
   });
   return (
     <Sheet title={t('shortcuts.lineSwitch.addTitle')} subtitle={message} onClose={closeLineSwitch}>

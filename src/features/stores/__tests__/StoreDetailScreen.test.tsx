@@ -19,7 +19,7 @@ function buildSpecialHours(startDate: string, endDate: string) {
 
 beforeEach(() => {
   jest.replaceProperty(Platform, 'OS', 'ios');
-  Linking.openURL.mockResolvedValue(true);
+  jest.mocked(Linking.openURL).mockResolvedValue(true);
 });
 
 it('applies and labels special hours in the next seven days', async () => {
@@ -73,7 +73,7 @@ it('has no call button without a phone number', async () => {
 });
 
 it('says so when no app opens a link', async () => {
-  Linking.openURL.mockRejectedValue(new Error('No handler'));
+  jest.mocked(Linking.openURL).mockRejectedValue(new Error('No handler'));
   await renderStore({ phone: '065000101' });
 
   await pressButton('Call the store');

@@ -3,7 +3,7 @@ import { fireEvent, screen } from 'expo-router/testing-library';
 
 import { createFakeLocation } from '@test/fakeLocation';
 import { createFakeMap } from '@test/fakeMap';
-import { advanceTime, pressButton, typeText } from '@test/renderApp';
+import { advanceTime, pressButton, pressControl, typeText } from '@test/renderApp';
 import { listStoreNames, renderStores } from '@test/renderStores';
 import { buildDailyHours, buildStore, USER_POSITION } from '@test/storeRecords';
 
@@ -14,17 +14,12 @@ const ALPHABETICAL_NAMES = [
   'Sweifieh Store',
 ];
 
-async function pressControl(role: string, name: string) {
-  fireEvent.press(screen.getAllByRole(role, { name }).at(-1));
-  await advanceTime();
-}
-
 function getCamera() {
   return screen.getByTestId('tile-map').props.camera;
 }
 
 describe('location', () => {
-  it.each(['requestable', 'denied', 'servicesOff'])(
+  it.each(['requestable', 'denied', 'servicesOff'] as const)(
     'is alphabetical and does not prompt when access is %s',
     async access => {
       const { device } = await renderStores({ location: createFakeLocation(access) });
@@ -34,7 +29,7 @@ describe('location', () => {
     },
   );
 
-  it.each(['requestable', 'denied', 'servicesOff'])(
+  it.each(['requestable', 'denied', 'servicesOff'] as const)(
     'sorts by distance after "Enable location" when access was %s',
     async access => {
       const { device } = await renderStores({
@@ -63,7 +58,7 @@ describe('location', () => {
 
   it('offers a retry when there is no fix', async () => {
     const { device } = await renderStores({ location: createFakeLocation('granted', null) });
-    device.location.getPosition.mockResolvedValue(USER_POSITION);
+    jest.mocked(device.location.getPosition).mockResolvedValue(USER_POSITION);
 
     await pressButton('Retry');
 

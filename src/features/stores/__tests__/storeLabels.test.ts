@@ -1,3 +1,4 @@
+import type { Store } from '@/data/api/schema';
 import { setLanguage } from '@/i18n';
 import { buildDailyHours, buildStore } from '@test/storeRecords';
 import { describeStatus, formatDistance } from '../storeLabels';
@@ -10,7 +11,7 @@ const REFIT = {
 };
 const STORE = buildStore({ hours: buildDailyHours('09:00', '22:00'), specialHours: [REFIT] });
 
-function formatStatus(store, ammanTime: string) {
+function formatStatus(store: Store, ammanTime: string) {
   const now = new Date(`${ammanTime}+03:00`);
   jest.useFakeTimers({ now });
   const { headline, detail } = describeStatus(store, now);

@@ -9,12 +9,12 @@ import { Button } from '@/components/Button';
 import { DisclosureIcon } from '@/components/Icon';
 import { ListItem } from '@/components/ListItem';
 import { ListSection } from '@/components/ListSection';
+import { openExternalUrl } from '@/components/openExternalUrl';
 import { Sheet } from '@/components/Sheet';
 import { TintedIcon } from '@/components/TintedIcon';
 import { buildDirectionsUrl } from '@/domain/stores/directions';
 import type { StoreRecord } from '@/domain/stores/storeIndex';
 import { localizeText, t } from '@/i18n';
-import { openExternalUrl } from '../storeLinks';
 
 const APPS = [
   { app: 'googleMaps', icon: MapPin, tone: 'primary' },

@@ -3,6 +3,7 @@ import Copy from 'lucide-react-native/icons/copy';
 import Phone from 'lucide-react-native/icons/phone';
 import Share from 'lucide-react-native/icons/share';
 
+import { openExternalUrl } from '@/components/openExternalUrl';
 import { showSnackbar } from '@/components/Snackbar';
 import { ToolbarButton } from '@/components/ToolbarButton';
 import type { Store } from '@/data/api/schema';
@@ -10,7 +11,7 @@ import { Row } from '@/design-system/layout';
 import { useDevice } from '@/device/adapters';
 import { t } from '@/i18n';
 import { formatAddress } from '../storeLabels';
-import { buildShareText, openExternalUrl } from '../storeLinks';
+import { buildShareText } from '../storeLinks';
 import { DirectionsButton } from './DirectionsButton';
 
 export function StoreActions({ store }: { store: Store }) {

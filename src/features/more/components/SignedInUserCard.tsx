@@ -11,7 +11,7 @@ import { RADII } from '@/design-system/metrics';
 import { isolateLtr } from '@/domain/text/bidi';
 import { t } from '@/i18n';
 
-export function AccountCard() {
+export function SignedInUserCard() {
   const email = useSessionStore(state => state.session?.user.authSubject ?? '');
   return (
     <GradientSurface ringsSize={180} style={{ padding: 16, borderRadius: RADII.card }}>

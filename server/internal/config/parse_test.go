@@ -1,6 +1,7 @@
 package config_test
 
 import (
+	"strings"
 	"testing"
 	"time"
 
@@ -26,4 +27,14 @@ func TestParseNamesAMissingSetting(t *testing.T) {
 
 func TestParseRejectsAShortSecret(t *testing.T) {
 	assert.EqualError(t, parseWithSetting(t, "SESSION_SECRET", "short"), "SESSION_SECRET has 5 bytes, expected at least 32")
+}
+
+func TestParseRejectsAnEmptyOperatorKeyAfterATrailingComma(t *testing.T) {
+	err := parseWithSetting(t, "OPERATOR_API_KEYS", strings.Repeat("a", 32)+",")
+
+	assert.EqualError(t, err, "key 2 of OPERATOR_API_KEYS has 0 bytes, expected at least 32")
+}
+
+func TestParseRejectsAMalformedMinimumAppVersion(t *testing.T) {
+	assert.EqualError(t, parseWithSetting(t, "MINIMUM_APP_VERSION", "v2"), `MINIMUM_APP_VERSION is "v2", expected MAJOR.MINOR.PATCH`)
 }
