@@ -5,7 +5,10 @@ import { pressButton, renderApp, typeText } from '@test/renderApp';
 
 it('goes back from the sign-up code to the filled form', async () => {
   const server = new FakeServer();
-  server.setResponse('post', '/v1/sign-ups', () => ({ signUpId: 'sign-up-1' }));
+  server.setResponse('post', '/v1/sign-ups', () => ({
+    signUpId: 'sign-up-1',
+    expiresInSeconds: 600,
+  }));
   await renderApp({ server, isSignedIn: false });
   await pressButton('Create an account');
   await typeText('Email', 'name@example.com');
@@ -19,7 +22,10 @@ it('goes back from the sign-up code to the filled form', async () => {
 
 it('goes back from the password reset code to the email step', async () => {
   const server = new FakeServer();
-  server.setResponse('post', '/v1/password-resets', () => ({ passwordResetId: 'reset-1' }));
+  server.setResponse('post', '/v1/password-resets', () => ({
+    passwordResetId: 'reset-1',
+    expiresInSeconds: 600,
+  }));
   await renderApp({ server, isSignedIn: false });
   await pressButton('Forgot password?');
   await typeText('Email', 'name@example.com');
