@@ -141,7 +141,7 @@ test('links to bills from a prepaid line', async ({ page }) => {
   await getVisibleText(page, t('bills.form.notBilledTitle')).waitFor();
   await captureScreen(page, 'pay-bill-not-billed');
   await page.goto(`/invoices/${crypto.randomUUID()}`);
-  await getVisibleText(page, t('common.loadFailed')).waitFor();
+  await getVisibleText(page, t('bills.invoice.notFoundTitle')).waitFor();
   await captureScreen(page, 'invoice-not-found');
 });
 

@@ -48,6 +48,8 @@ test('history and its filters', async ({ page }) => {
   await captureScreen(page, 'history-types');
   await page.getByRole('radio', { name: t('history.categories.bills') }).click();
   await captureScreen(page, 'history-filtered');
+  await tapButton(page, t('history.filters.anyStatus'));
+  await captureScreen(page, 'history-statuses');
 });
 
 test('history, scrolled and offline', async ({ page, context }) => {

@@ -96,3 +96,9 @@ test('delete account', async ({ page }) => {
   await getVisibleText(page, t('settings.deletion.warning')).waitFor();
   await captureScreen(page, 'delete-account', { isMainScreen: true });
 });
+
+test('sign out', async ({ page }) => {
+  await openSignedIn(page, await createSubscriber([]), '/more');
+  await tapButton(page, t('auth.signOut'));
+  await captureScreen(page, 'sign-out');
+});

@@ -26,8 +26,8 @@ export function TileGrid({ title, tiles }: { title: string; tiles: Tile[] }) {
         {tiles.map(({ label, icon, tone, onPress }) => (
           <Touchable key={label} onPress={onPress} style={{ flexGrow: 1, flexBasis }}>
             <Card isFlush style={{ flexGrow: 1, justifyContent: 'center' }}>
-              <Row gap={10} style={{ padding: 12 }}>
-                <TintedIcon icon={icon} tone={tone} />
+              <Row gap={8} style={{ padding: 10 }}>
+                <TintedIcon icon={icon} tone={tone} size={36} />
                 <Text weight="medium">{label}</Text>
               </Row>
             </Card>

@@ -9,9 +9,10 @@ interface TintedIconProps {
   icon: LucideIcon;
   tone?: Tone;
   size?: number;
+  isDirectional?: boolean;
 }
 
-export function TintedIcon({ icon, tone = 'primary', size = 40 }: TintedIconProps) {
+export function TintedIcon({ icon, tone = 'primary', size = 40, isDirectional }: TintedIconProps) {
   const backgroundColor = useColors()[`${tone}Container`];
   return (
     <Column
@@ -19,7 +20,7 @@ export function TintedIcon({ icon, tone = 'primary', size = 40 }: TintedIconProp
       justify="center"
       style={{ width: size, height: size, borderRadius: size * 0.3, backgroundColor }}
     >
-      <Icon icon={icon} color={tone} size={size / 2} />
+      <Icon icon={icon} color={tone} size={size / 2} isDirectional={isDirectional} />
     </Column>
   );
 }

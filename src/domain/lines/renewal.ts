@@ -23,10 +23,13 @@ export function getRenewalOption(line: RenewableLine): RenewalOption {
   return line.payLaterEligible ? 'pay_later' : 'ineligible';
 }
 
-/** The smallest valid recharge that repays the debt and then covers the plan price. */
-export function getShortfallRechargeFils(line: RenewableLine): number {
-  const { stepFils, maxFils } = RECHARGE_LIMITS;
-  const shortfallFils = line.planPriceFils + line.deferredDebtFils - line.balanceFils;
+/** The smallest valid recharge that repays the debt and then covers `priceFils`. */
+export function getShortfallRechargeFils(
+  line: RenewableLine,
+  priceFils = line.planPriceFils,
+): number {
+  const { minFils, stepFils, maxFils } = RECHARGE_LIMITS;
+  const shortfallFils = Math.max(priceFils + line.deferredDebtFils - line.balanceFils, minFils);
   return Math.min(Math.ceil(shortfallFils / stepFils) * stepFils, maxFils);
 }
 

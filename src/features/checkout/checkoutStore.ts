@@ -15,6 +15,8 @@ export interface Checkout {
   replacesScreen?: boolean;
   /** An accepted order opens no result, because the current screen shows its progress. */
   staysOnScreen?: boolean;
+  /** The expected charge to the balance. After a refusal, Recharge opens with the shortfall. */
+  priceFils?: number;
   /** Replaces the confirmation's title. */
   title?: string;
   /** Replaces the confirmation's figures. */

@@ -1,6 +1,6 @@
 export { openCheckout } from './checkoutStore';
 export { CheckoutHost } from './components/CheckoutHost';
-export { OpenAttemptBanners } from './components/OpenAttemptBanners';
+export { OpenAttemptsBanner } from './components/OpenAttemptsBanner';
 export { PaymentSourceField } from './components/PaymentSourceField';
 export { RepeatButton } from './components/RepeatButton';
 export { useConfirmation } from './hooks/useConfirmation';

@@ -16,6 +16,7 @@ export function confirmServiceChange(line: Line, entry: ServiceEntry) {
       // A billed line is quoted 0 and pays on its next invoice.
       method: 'balance',
     },
+    priceFils: entry.priceFils,
     title: t(`services.confirmTitles.${change}`),
     renderSummary: quote => <ServiceChangeSummary line={line} entry={entry} quote={quote} />,
     staysOnScreen: true,

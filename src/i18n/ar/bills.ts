@@ -47,6 +47,7 @@ export const bills = {
   totalDue: 'إجمالي المستحق',
   invoice: {
     title: 'الفاتورة',
+    notFoundTitle: 'هذه الفاتورة غير موجودة',
     diff: {
       more: 'لماذا زادت {{amount}} د.أ عن {{month}}',
       less: 'لماذا انخفضت {{amount}} د.أ عن {{month}}',
@@ -100,12 +101,13 @@ export const bills = {
     part: 'جزء منه',
     remainderAfter: 'سيبقى عليك {{amount}}',
     oldestFirst: 'تُسدَّد الفاتورة الأقدم أولاً.',
-    voucherHint: 'إذا زادت قيمة بطاقة الشحن، يُسدَّد بالباقي من فواتيرك الأخرى أو يبقى رصيداً لك.',
+    voucherHint:
+      'إذا زادت قيمة البطاقة على المبلغ، يُستخدم الباقي لفواتيرك الأخرى أو يبقى رصيداً لك.',
     nothingDueTitle: 'لا يوجد مبلغ مستحق',
     nothingDueMessage: 'تم السداد بالكامل. سنبلغك عند صدور فاتورتك القادمة.',
     pendingMessage: 'هناك دفعة قيد المعالجة تغطي المبلغ. لا حاجة للدفع مرة أخرى.',
     notBilledTitle: 'لا تصدر فواتير لهذا الخط',
-    notBilledMessage: 'الفواتير لخطوط الفاتورة والفايبر فقط.',
+    notBilledMessage: 'تصدر الفاتورة لخطوط الفواتير والفايبر فقط.',
     chooseLine: 'اختر خطاً آخر',
   },
   payAll: {

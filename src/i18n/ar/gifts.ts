@@ -16,7 +16,7 @@ export const gifts = {
   },
   titles: {
     credit: 'رصيد {{amount}}',
-    data: '{{amount}}',
+    data: 'إنترنت {{amount}}',
     bill: '{{amount}} لدفع فاتورة',
     subscription: 'اشتراك بقيمة {{amount}}',
   },
@@ -38,7 +38,7 @@ export const gifts = {
   sent: 'المرسلة',
   noSentTitle: 'لم ترسل هدايا بعد',
   noSentMessage: 'ستظهر هنا الهدايا التي ترسلها.',
-  noReceivedTitle: 'لا هدايا بعد',
+  noReceivedTitle: 'لا توجد هدايا بعد',
   noReceivedMessage: 'سيظهر هنا ما يهديك إياه الآخرون من رصيد وإنترنت ودفعات فواتير.',
   sendGift: 'أرسل هدية',
   accept: 'قبول',

@@ -24,6 +24,6 @@ export const home = {
   unitSummary: '{{kind}}: بقي {{remaining}} من {{total}}',
   shortcuts: 'الاختصارات',
   recentActivity: 'آخر العمليات',
-  noActivityTitle: 'لا عمليات بعد',
+  noActivityTitle: 'لا توجد عمليات بعد',
   noActivityMessage: 'ستظهر هنا عمليات الشحن والدفع.',
 };

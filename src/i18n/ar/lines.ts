@@ -14,7 +14,7 @@ export const lines = {
   statuses: {
     active: 'فعّال',
     suspended: 'موقوف',
-    expired: 'منتهي',
+    expired: 'منتهٍ',
     pending_link: 'بانتظار الرمز',
   },
   units: {

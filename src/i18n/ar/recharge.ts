@@ -1,6 +1,6 @@
 export const recharge = {
   title: 'شحن الرصيد',
-  redeem: 'اشحن بالبطاقة',
+  redeem: 'استخدم بطاقة الشحن',
   chooseTarget: 'لمن الشحن؟',
   chooseNumber: 'اختر رقماً',
   otherNumber: 'رقم آخر',

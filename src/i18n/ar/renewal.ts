@@ -9,7 +9,7 @@ export const renewal = {
   owed: 'المبلغ المؤجل',
   dueDate: 'آخر موعد للسداد',
   validUntil: 'صالح حتى',
-  payLaterNotice: 'بلا رسوم. يُخصم المبلغ المؤجل أولاً من شحنتك القادمة.',
+  payLaterNotice: 'بلا رسوم. يُخصم المبلغ المؤجل أولاً عند الشحن القادم.',
   renewNow: 'جدّد الآن',
   payLater: 'جدّد وادفع لاحقاً',
   recharge: 'اشحن {{amount}}',

@@ -5,7 +5,7 @@ export const repeats = {
   yourRepeats: 'عملياتك المفضلة',
   builtIn: 'جاهزة بلا إعداد',
   addFromHistory: 'إضافة من السجل',
-  emptyTitle: 'لا عمليات مفضلة بعد',
+  emptyTitle: 'لا توجد عمليات مفضلة بعد',
   emptyMessage: 'احفظ عملية تكررها كثيراً، ثم ابدأها بلمسة أو بصوتك.',
   confirmationNote: 'لا يُدفع أي مبلغ قبل أن تؤكده في التطبيق.',
   whatToSay: 'قل لمساعدك الصوتي',

@@ -53,5 +53,5 @@ export const search = {
   openHelp: 'تصفّح المساعدة',
   payment: 'العملية',
   noPaymentTitle: 'لم نجد العملية',
-  noPaymentMessage: 'لا توجد في حسابك عملية بالرقم المرجعي {{reference}}.',
+  noPaymentMessage: 'لا توجد في حسابك عملية بالرقم المرجعي\n{{reference}}',
 };

@@ -4,7 +4,7 @@ export const settings = {
   payments: 'المدفوعات',
   security: 'الأمان',
   version: 'صلة {{version}}',
-  repeats: 'العمليات المفضلة والمساعد الصوتي',
+  repeats: 'المفضلة والمساعد الصوتي',
   signedInAs: 'الحساب الحالي',
   language: {
     title: 'اللغة',
@@ -30,7 +30,7 @@ export const settings = {
     setupFailed: 'لم تُحفظ البطاقة.',
     securityNote:
       'تُدخل بطاقتك في صفحة البنك الآمنة. لا تطّلع صلة على رقمها الكامل، ولا يُخصم أي مبلغ عند إضافتها.',
-    emptyTitle: 'لا بطاقات محفوظة',
+    emptyTitle: 'لا توجد بطاقات محفوظة',
     emptyMessage: 'احفظ بطاقتك لتشحن وتدفع فواتيرك دون إدخالها في كل مرة.',
     default: 'الأساسية',
     expiredOn: 'انتهت في {{expiry}}',

@@ -44,7 +44,7 @@ export const stores = {
     specialClosure: '{{label}} حتى {{date}}',
   },
   location: {
-    enable: 'فعّل خدمة الموقع',
+    enable: 'تفعيل الموقع',
     requestable: 'اعرض أقرب المعارض أولاً.',
     denied: 'إذن الموقع غير مفعّل.',
     servicesOff: 'خدمة الموقع متوقفة في هاتفك.',

@@ -43,6 +43,7 @@ export const bills = {
   totalDue: 'Total due',
   invoice: {
     title: 'Invoice',
+    notFoundTitle: "This bill isn't here",
     diff: {
       more: 'Why it is {{amount}} more than {{month}}',
       less: 'Why it is {{amount}} less than {{month}}',

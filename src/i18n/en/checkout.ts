@@ -13,6 +13,7 @@ export const checkout = {
   item: 'For',
   payWith: 'Pay with',
   cardExpires: 'Expires {{expiry}}',
+  cardsFailed: "Your saved cards didn't load.",
   newCard: 'New card',
   saveCard: 'Save this card',
   saveCardHint: "You enter it on the bank's secure page.",
@@ -42,11 +43,16 @@ export const checkout = {
   unknownTitle: "We couldn't confirm it yet",
   unknownMessage:
     "The connection dropped before we heard back. Sending it again can't charge you twice.",
-  notReceivedTitle: "This payment hasn't reached us",
+  notReceivedTitle: 'Payment not received',
   notReceivedMessage: "Nothing has been charged. Sending it again can't charge you twice.",
   sendAgain: 'Send again',
   discard: 'Discard it',
   openAttempt: 'Check your payment of {{amount}} to {{number}}.',
+  openAttemptCount: {
+    one: 'You have 1 payment to check.',
+    other: 'You have {{count}} payments to check.',
+  },
+  openAttemptsTitle: 'Payments to check',
   view: 'View',
   repeat: 'Repeat',
 };

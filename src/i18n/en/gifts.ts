@@ -16,7 +16,7 @@ export const gifts = {
   },
   titles: {
     credit: '{{amount}} credit',
-    data: '{{amount}}',
+    data: '{{amount}} of data',
     bill: '{{amount}} bill payment',
     subscription: '{{amount}} subscription',
   },

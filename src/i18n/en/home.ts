@@ -25,5 +25,5 @@ export const home = {
   shortcuts: 'Shortcuts',
   recentActivity: 'Recent activity',
   noActivityTitle: 'Nothing here yet',
-  noActivityMessage: 'Your recharges and payments will show here.',
+  noActivityMessage: 'Your payments will show here.',
 };

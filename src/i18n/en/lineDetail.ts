@@ -11,10 +11,10 @@ export const lineDetail = {
   until: 'until {{date}}',
   dailyAllowance: '{{quantity}} a day',
   noBundlesTitle: 'No active bundles',
-  noBundlesMessage: 'Plan units and the bundles you add will show here.',
+  noBundlesMessage: 'Your bundles will show here.',
   usageTitle: 'Data used, last {{days}}',
   noUsageTitle: 'No usage in the last {{days}}',
-  noUsageMessage: 'Your daily data, calls and SMS will show here.',
+  noUsageMessage: 'Your daily usage will show here.',
   addData: 'Add data',
   forecast: {
     unknown: 'See bundles and daily usage',

@@ -3,15 +3,22 @@ import { useState } from 'react';
 
 import { Icon } from '@/components/Icon';
 import { ListItem } from '@/components/ListItem';
+import { TintedIcon } from '@/components/TintedIcon';
 import { t } from '@/i18n';
 import { SignOutSheet } from './SignOutSheet';
 
-export function SignOutItem() {
+export function SignOutItem({ hasTintedIcon = false }: { hasTintedIcon?: boolean }) {
   const [isConfirming, setIsConfirming] = useState(false);
   return (
     <>
       <ListItem
-        leading={<Icon icon={LogOut} color="primary" isDirectional />}
+        leading={
+          hasTintedIcon ? (
+            <TintedIcon icon={LogOut} tone="neutral" isDirectional />
+          ) : (
+            <Icon icon={LogOut} color="primary" isDirectional />
+          )
+        }
         title={t('auth.signOut')}
         onPress={() => setIsConfirming(true)}
       />

@@ -23,13 +23,13 @@ export function InvoiceActions({ invoice, isSharing, onShare }: InvoiceActionsPr
     <>
       <ListSection>
         <ListItem
-          leading={<Icon icon={FileText} />}
+          leading={<Icon icon={FileText} color="primary" />}
           title={t(invoice.hasPdf ? 'bills.invoice.pdf' : 'bills.invoice.summaryPdf')}
           trailing={isSharing ? <Spinner /> : <DisclosureIcon />}
           onPress={onShare}
         />
         <ListItem
-          leading={<Icon icon={LifeBuoy} />}
+          leading={<Icon icon={LifeBuoy} color="primary" />}
           title={t('history.report.title')}
           trailing={<DisclosureIcon />}
           onPress={() => setIsReporting(true)}

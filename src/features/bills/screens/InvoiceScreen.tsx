@@ -22,6 +22,7 @@ import { ChargesSection } from '../components/ChargesSection';
 import { DiffSection } from '../components/DiffSection';
 import { InvoiceActions } from '../components/InvoiceActions';
 import { InvoiceHeadline } from '../components/InvoiceHeadline';
+import { InvoiceNotFound } from '../components/InvoiceNotFound';
 import { InvoicePayButtons } from '../components/InvoicePayButtons';
 import { PaymentProgress } from '../components/PaymentProgress';
 import { PendingPaymentBanner } from '../components/PendingPaymentBanner';
@@ -33,8 +34,8 @@ export function InvoiceScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();
   const query = useInvoiceQuery(id);
   // A cached copy is withheld once its line is no longer linked.
-  const isAccessLost = getProblem(query.error)?.code === 'not_found';
-  if (query.data && !isAccessLost) return <LoadedInvoice detail={query.data} query={query} />;
+  if (getProblem(query.error)?.code === 'not_found') return <InvoiceNotFound />;
+  if (query.data) return <LoadedInvoice detail={query.data} query={query} />;
   return (
     <ScreenLayout header={<TitleBar title={t('bills.invoice.title')} />}>
       {query.error ? (

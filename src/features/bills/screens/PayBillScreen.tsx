@@ -13,7 +13,7 @@ import { useHomeQuery } from '@/data/queries/home';
 import { useInvoicesQuery } from '@/data/queries/invoices';
 import { sumPayableFils } from '@/domain/invoices/amounts';
 import { isBilled } from '@/domain/lines/lineType';
-import { OpenAttemptBanners } from '@/features/checkout';
+import { OpenAttemptsBanner } from '@/features/checkout';
 import { t } from '@/i18n';
 import { navigateBack } from '@/navigation/stack';
 import { PayBillForm } from '../components/PayBillForm';
@@ -48,7 +48,7 @@ export function PayBillScreen() {
   }
   return (
     <ScreenLayout header={<TitleBar kind="close" title={t('bills.form.title')} />}>
-      <OpenAttemptBanners />
+      <OpenAttemptsBanner />
       <QueryContent<unknown> query={line ? invoicesQuery : homeQuery} skeleton={<AmountSkeleton />}>
         {() =>
           line ? <NothingPayableState isPending={openInvoices.length > 0} /> : <NotBilledState />

@@ -2,7 +2,8 @@ import { onlineManager } from '@tanstack/react-query';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 
 import { usePaymentAttemptStore } from '@/data/paymentAttempts';
-import { buildTransaction } from '@test/records';
+import { FakeServer } from '@test/fakeServer';
+import { buildTransaction, SAVED_CARD } from '@test/records';
 import { advanceTime, pressButton, renderApp } from '@test/renderApp';
 
 const CONFIRM = 'Confirm and pay 5.000 JOD';
@@ -97,4 +98,27 @@ it('resends a lost request with the same idempotency key', async () => {
 
   const [first, second] = server.listRequests('post', '/v1/transactions');
   expect(second!.headers['Idempotency-Key']).toBe(first!.headers['Idempotency-Key']);
+});
+
+it('offers a retry when the saved cards fail to load', async () => {
+  const server = new FakeServer();
+  server.setNetworkFailure('get', '/v1/cards');
+  await renderApp({ path: '/recharge', server });
+  await advanceTime(2000);
+  server.setResponse('get', '/v1/cards', () => [SAVED_CARD]);
+
+  await pressButton('Retry');
+
+  expect(screen.getByRole('radio', { name: /4242/ })).toBeChecked();
+});
+
+it('says that it is confirming while it looks up a timed-out payment', async () => {
+  const server = await openConfirmation();
+  server.delayMs = 20_000;
+  await pressButton(CONFIRM);
+
+  await advanceTime(15_000);
+  await advanceTime();
+
+  expect(screen.getByText('Confirming your payment')).toBeVisible();
 });

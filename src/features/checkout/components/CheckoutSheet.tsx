@@ -50,7 +50,7 @@ export function CheckoutSheet({ checkout }: { checkout: Checkout }) {
         <Button label={t('checkout.otherMethod')} onPress={() => setIsChoosingMethod(true)} />
       )}
       {getProblem(error)?.code === 'balance_insufficient' && (
-        <RechargeLineButton lineId={checkout.intent.lineId} />
+        <RechargeLineButton checkout={checkout} />
       )}
       <Button
         variant="secondary"

@@ -2,6 +2,7 @@ import CreditCard from 'lucide-react-native/icons/credit-card';
 import Plus from 'lucide-react-native/icons/plus';
 import Ticket from 'lucide-react-native/icons/ticket';
 
+import { Banner } from '@/components/Banner';
 import { ListSection } from '@/components/ListSection';
 import { RadioItem } from '@/components/RadioItem';
 import { SkeletonList } from '@/components/SkeletonBlock';
@@ -28,6 +29,13 @@ export function PaymentSourceField({
     <>
       {source.isVoucher && (
         <VoucherField value={source.voucherText} onChange={source.setVoucherText} />
+      )}
+      {source.hasLoadingError && (
+        <Banner
+          tone="warning"
+          message={t('checkout.cardsFailed')}
+          action={{ label: t('common.retry'), onPress: source.refetchCards }}
+        />
       )}
       <ListSection title={t('checkout.payWith')}>
         {source.cards.map(card => (

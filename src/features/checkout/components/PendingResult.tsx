@@ -4,17 +4,16 @@ import Hourglass from 'lucide-react-native/icons/hourglass';
 
 import { Button } from '@/components/Button';
 import { PushPermissionBanner } from '@/components/PushPermissionBanner';
-import type { Transaction } from '@/data/api/schema';
 import { t } from '@/i18n';
 import { navigateBack } from '@/navigation/stack';
-import { ResultLayout } from './ResultLayout';
+import { ResultLayout, type PaymentSummary } from './ResultLayout';
 
 export function PendingResult({
-  transaction,
-  hasTimedOut,
+  payment,
+  hasTimedOut = false,
 }: {
-  transaction: Transaction;
-  hasTimedOut: boolean;
+  payment: PaymentSummary;
+  hasTimedOut?: boolean;
 }) {
   if (hasTimedOut) {
     return (
@@ -23,14 +22,14 @@ export function PendingResult({
         tone="warning"
         title={t('checkout.notifyTitle')}
         message={t('checkout.notifyMessage')}
-        payment={transaction}
+        payment={payment}
       >
+        <PushPermissionBanner />
         <Button
           variant="secondary"
           label={t('history.viewInHistory')}
           onPress={() => router.replace('/transactions')}
         />
-        <PushPermissionBanner />
         <Button label={t('common.done')} onPress={navigateBack} />
       </ResultLayout>
     );
@@ -41,7 +40,7 @@ export function PendingResult({
       tone="warning"
       title={t('checkout.pendingTitle')}
       message={t('checkout.pendingMessage')}
-      payment={transaction}
+      payment={payment}
       isBusy
     >
       <Button variant="secondary" label={t('common.close')} onPress={navigateBack} />

@@ -16,12 +16,19 @@ import { Column } from '@/design-system/layout';
 import { t } from '@/i18n';
 import { formatJod } from '@/i18n/quantities';
 
+export interface PaymentSummary {
+  amountFils: number;
+  feeFils?: number;
+  targetMsisdn: string;
+  reference?: string;
+}
+
 interface ResultLayoutProps {
   icon: LucideIcon;
   tone: Tone;
   title: string;
   message: string;
-  payment: { amountFils: number; feeFils?: number; targetMsisdn: string; reference?: string };
+  payment: PaymentSummary;
   isBusy?: boolean;
   error?: unknown;
   /** The buttons. */

@@ -35,6 +35,8 @@ export function usePaymentSource({ startsWithVoucher = false } = {}) {
   return {
     cards,
     isLoading: cardsQuery.isPending,
+    hasLoadingError: cardsQuery.isLoadingError,
+    refetchCards: cardsQuery.refetch,
     option,
     selectOption,
     isVoucher: option === VOUCHER,

@@ -33,8 +33,12 @@ export function PaymentResultScreen() {
       />
     );
   }
-  if (transaction) return <PendingResult transaction={transaction} hasTimedOut={hasTimedOut} />;
-  if (attempt && query.isFetched) {
+  if (transaction) return <PendingResult payment={transaction} hasTimedOut={hasTimedOut} />;
+  if (attempt && !query.isFetched) {
+    const { request, targetMsisdn } = attempt;
+    return <PendingResult payment={{ amountFils: request.quotedTotalFils, targetMsisdn }} />;
+  }
+  if (attempt) {
     return (
       <UnconfirmedResult
         attempt={attempt}

@@ -2,6 +2,7 @@ import { screen } from 'expo-router/testing-library';
 
 import type { Line } from '@/data/api/schema';
 import { FakeServer } from '@test/fakeServer';
+import { createOrderServer } from '@test/orderRecords';
 import { buildHome, buildLine } from '@test/records';
 import { advanceTime, pressButton, renderApp } from '@test/renderApp';
 
@@ -52,4 +53,12 @@ it('loads with one request', async () => {
   const { server } = await renderApp();
 
   expect(server.listRequests('get', '/v1/home')).toHaveLength(1);
+});
+
+it('offers support for a suspended line', async () => {
+  await renderApp({ server: createOrderServer([buildLine({ status: 'suspended' })]) });
+
+  await pressButton('Contact us');
+
+  expect(screen.getByRole('button', { name: /Call support/ })).toBeVisible();
 });

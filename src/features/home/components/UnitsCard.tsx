@@ -18,7 +18,7 @@ export function UnitsCard({ line }: { line: Line }) {
         role="none"
         tabIndex={-1}
         onPress={openLineDetail}
-        style={{ flexDirection: 'row', padding: 16, paddingBottom: 12 }}
+        style={{ flexDirection: 'row', paddingHorizontal: 6, paddingTop: 16, paddingBottom: 12 }}
       >
         {line.units.map(balance => (
           <UnitRing key={balance.kind} balance={balance} />

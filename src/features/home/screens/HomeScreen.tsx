@@ -6,7 +6,7 @@ import { StaleBanner } from '@/components/StaleBanner';
 import { useActiveLine } from '@/data/activeLine';
 import { useHomeQuery } from '@/data/queries/home';
 import { TotalDueCard } from '@/features/bills';
-import { OpenAttemptBanners } from '@/features/checkout';
+import { OpenAttemptsBanner } from '@/features/checkout';
 import { NoLinesState } from '@/features/lines';
 import { SearchLauncher } from '@/features/search';
 import { ShortcutBar } from '@/features/shortcuts';
@@ -29,7 +29,7 @@ export function HomeScreen() {
     >
       <SearchLauncher />
       <StaleBanner query={homeQuery} />
-      <OpenAttemptBanners />
+      <OpenAttemptsBanner />
       <QueryContent query={homeQuery} skeleton={<HomeSkeleton />}>
         {home =>
           line ? (

@@ -58,7 +58,7 @@ it('reopens a renewal whose response was lost instead of starting another', asyn
   await pressButton('Renew');
   await pressButton('Check that renewal');
 
-  expect(screen.getByText("This payment hasn't reached us")).toBeVisible();
+  expect(screen.getByText('Payment not received')).toBeVisible();
 });
 
 it('says that a billed line renews by itself', async () => {

@@ -9,6 +9,7 @@ import { showSnackbar } from '@/components/Snackbar';
 import { Spinner } from '@/components/Spinner';
 import { useRemainingSeconds } from '@/components/useCurrentTime';
 import { describeError } from '@/data/api/errors';
+import { useLines } from '@/data/queries/home';
 import { useVerifyLinkMutation, type PendingLink } from '@/data/queries/lines';
 import { Row } from '@/design-system/layout';
 import { playResultHaptic } from '@/device/haptics';
@@ -35,6 +36,7 @@ export function LinkCodeForm({
   onError,
 }: LinkCodeFormProps) {
   const verifyLink = useVerifyLinkMutation(link.id);
+  const isFirstLine = useLines().length === 0;
   const [code, setCode] = useState('');
   const remainingSeconds = useRemainingSeconds(link.receivedAt, link.expiresInSeconds);
 
@@ -45,7 +47,8 @@ export function LinkCodeForm({
     verifyLink.mutate(nextCode, {
       onSettled: line => playResultHaptic(line !== undefined),
       onSuccess() {
-        showSnackbar(t('lines.linked'));
+        // After the first line, a snackbar would cover the biometric login offer's button.
+        if (!isFirstLine) showSnackbar(t('lines.linked'));
         navigateToStart();
       },
       onError(error) {

@@ -19,7 +19,7 @@ export function MoreScreen() {
       />
       <ActionSection actionKeys={['open_help', 'open_settings']} />
       <ListSection>
-        <SignOutItem />
+        <SignOutItem hasTintedIcon />
       </ListSection>
     </ScreenLayout>
   );

@@ -110,12 +110,13 @@ it('tells a billed line that it pays on its next bill', async () => {
   expect(screen.getByText('Your next bill')).toBeVisible();
 });
 
-it('offers a recharge when the balance is insufficient', async () => {
+it('offers a recharge of the shortfall when the balance is insufficient', async () => {
+  server = createOrderServer([buildLine({ balanceFils: 600 })]);
   server.setRefusal('post', '/v1/quotes', { code: 'balance_insufficient' });
   await openServices();
   await pressControl('switch', 'Night internet');
   await pressButton('Recharge');
-  expect(screen).toHavePathnameWithParams('/recharge?to=790000101');
+  expect(screen).toHavePathnameWithParams('/recharge?to=790000101&amount=1');
 });
 
 it('has a Buy button instead of a switch for a priced one-time service', async () => {
