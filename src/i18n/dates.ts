@@ -34,6 +34,11 @@ export function formatMonthAxisLabel(month: string): string {
   return getLanguage() === 'ar' ? formatWithPattern(month, 'M') : formatMonth(month).charAt(0);
 }
 
+/** "21 Jan 2027". */
+export function formatFullDate(input: DateInput): string {
+  return formatWithPattern(input, 'D MMM YYYY');
+}
+
 /** "21 Jan", with the year unless it is this year. */
 export function formatDayAndMonth(input: DateInput): string {
   const isThisYear = toAmmanTime(input).year() === toAmmanTime().year();

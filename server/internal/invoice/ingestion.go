@@ -182,7 +182,7 @@ func buildIssueNotification(subscription postgres.Subscription, invoice postgres
 			"Title":   formatTitle(invoice),
 			"Amount":  i18n.FormatFils(invoice.RemainingFils()),
 			"Number":  i18n.FormatMsisdn(subscription.Msisdn),
-			"DueDate": invoice.DueDate.Format("2/1/2006"),
+			"DueDate": i18n.FormatDayAndMonth(invoice.DueDate),
 		},
 	}
 	if invoice.RemainingFils() == 0 {

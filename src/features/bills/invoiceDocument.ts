@@ -9,7 +9,7 @@ import type { BinaryDocument, PrintableDocument } from '@/device/documents';
 import { formatFils } from '@/domain/money/amount';
 import { isolateLtr, joinParts } from '@/domain/text/bidi';
 import { localizeText, t } from '@/i18n';
-import { formatMonth, formatWithPattern } from '@/i18n/dates';
+import { formatMonth, formatFullDate } from '@/i18n/dates';
 import { formatJod } from '@/i18n/quantities';
 import { groupByCategory, type CategoryGroup } from './categories';
 import { listInvoiceFacts } from './invoiceFacts';
@@ -62,7 +62,7 @@ function renderCategory({ category, items }: CategoryGroup) {
 function renderPayments(payments: InvoicePayment[]) {
   const rows = payments.map(({ transaction, appliedFils }) => ({
     label: joinParts(
-      formatWithPattern(transaction.createdAt, 'D MMM YYYY'),
+      formatFullDate(transaction.createdAt),
       describePaymentSource(transaction),
       transaction.reference,
     ),

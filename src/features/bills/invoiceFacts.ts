@@ -3,7 +3,7 @@ import type { ValueRowProps } from '@/components/ValueRow';
 import type { Invoice, Line } from '@/data/api/schema';
 import { isolateLtr } from '@/domain/text/bidi';
 import { t } from '@/i18n';
-import { formatWithPattern } from '@/i18n/dates';
+import { formatFullDate } from '@/i18n/dates';
 import { formatPeriod } from './invoiceLabels';
 
 /** What identifies an invoice, for its screen and its summary document. */
@@ -11,7 +11,7 @@ export function listInvoiceFacts(invoice: Invoice, line: Line | undefined): Valu
   const rows = [
     { label: t('bills.invoice.number'), value: isolateLtr(invoice.number) },
     { label: t('bills.invoice.period'), value: formatPeriod(invoice) },
-    { label: t('bills.invoice.dueDate'), value: formatWithPattern(invoice.dueDate, 'D MMM YYYY') },
+    { label: t('bills.invoice.dueDate'), value: formatFullDate(invoice.dueDate) },
   ];
   if (!line) return rows;
   return [{ label: t('bills.invoice.line'), value: describeNumber(line.msisdn, [line]) }, ...rows];

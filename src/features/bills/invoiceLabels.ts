@@ -4,7 +4,7 @@ import type { Tone } from '@/design-system/colors';
 import { isPartPaid } from '@/domain/invoices/amounts';
 import { countDaysUntil } from '@/domain/time/calendar';
 import { t } from '@/i18n';
-import { formatDayAndMonth, formatWithPattern } from '@/i18n/dates';
+import { formatDayAndMonth, formatFullDate, formatWithPattern } from '@/i18n/dates';
 
 const MAX_COUNTDOWN_DAYS = 7;
 
@@ -39,7 +39,7 @@ export function describeDeadline({ status, paidAt, dueDate }: Invoice): string {
 /** "1–31 Dec 2026", or "15 Nov – 14 Dec 2026". */
 export function formatPeriod({ month, periodStart, periodEnd }: Invoice): string {
   const startPattern = periodEnd.startsWith(month) ? 'D–' : 'D MMM – ';
-  return formatWithPattern(periodStart, startPattern) + formatWithPattern(periodEnd, 'D MMM YYYY');
+  return formatWithPattern(periodStart, startPattern) + formatFullDate(periodEnd);
 }
 
 /** Where the money of a payment on an invoice came from. */

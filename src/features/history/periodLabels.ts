@@ -1,11 +1,11 @@
 import type { DateRange, Period } from '@/domain/history/periods';
 import { toAmmanTime } from '@/domain/time/calendar';
 import { t } from '@/i18n';
-import { formatWithPattern } from '@/i18n/dates';
+import { formatFullDate, formatWithPattern } from '@/i18n/dates';
 
 /** "3 – 9 Jan 2027": the start omits the month and year that it shares with the end. */
 export function formatDateRange({ from, to }: DateRange): string {
-  const end = formatWithPattern(to, 'D MMM YYYY');
+  const end = formatFullDate(to);
   const sharesUnit = (unit: 'month' | 'year') => toAmmanTime(from).isSame(toAmmanTime(to), unit);
   if (from === to) return end;
   if (sharesUnit('month')) return `${formatWithPattern(from, 'D')} – ${end}`;

@@ -21,7 +21,7 @@ import { joinParts } from '@/domain/text/bidi';
 import { groupThousands } from '@/domain/text/digits';
 import { markup, type Markup } from '@/domain/text/markup';
 import { t } from '@/i18n';
-import { formatMonth, formatWithPattern } from '@/i18n/dates';
+import { formatMonth, formatFullDate, formatWithPattern } from '@/i18n/dates';
 import { formatJod } from '@/i18n/quantities';
 import { describeMonthTotal } from './monthLabels';
 import { buildMonthRows } from './monthRows';
@@ -95,7 +95,7 @@ function renderTransactionRow(transaction: Transaction, lines: Line[]): Markup {
   return markup`
     <tr>
       <td class="nowrap">
-        ${formatWithPattern(transaction.createdAt, 'D MMM YYYY')}
+        ${formatFullDate(transaction.createdAt)}
         <p class="secondary">${formatWithPattern(transaction.createdAt, 'h:mm A')}</p>
       </td>
       <td>${getTransactionTitle(transaction)}<p class="secondary">${details}</p></td>

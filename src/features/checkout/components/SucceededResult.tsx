@@ -11,11 +11,11 @@ import { ReferenceRow } from '@/components/transactions/ReferenceRow';
 import { ShareReceiptButton } from '@/components/transactions/ShareReceiptButton';
 import { useAnnouncement } from '@/components/useAnnouncement';
 import { ValueRow } from '@/components/ValueRow';
-import type { Transaction } from '@/data/api/schema';
+import type { Line, Transaction } from '@/data/api/schema';
 import { useLines } from '@/data/queries/home';
 import { Column } from '@/design-system/layout';
 import { t } from '@/i18n';
-import { formatTimestamp } from '@/i18n/dates';
+import { formatTimestamp, formatFullDate } from '@/i18n/dates';
 import { formatJod } from '@/i18n/quantities';
 import { navigateBack } from '@/navigation/stack';
 import { RenewalPrompt } from './RenewalPrompt';
@@ -24,6 +24,7 @@ import { SuccessMark } from './SuccessMark';
 export function SucceededResult({ transaction }: { transaction: Transaction }) {
   const lines = useLines();
   const title = getSuccessTitle(transaction);
+  const expiryDate = findRenewedExpiryDate(transaction, lines);
   useAnnouncement(title);
   return (
     <ScreenLayout
@@ -56,6 +57,9 @@ export function SucceededResult({ transaction }: { transaction: Transaction }) {
         {listBreakdownRows(transaction).map(row => (
           <ValueRow key={row.label} {...row} />
         ))}
+        {expiryDate !== undefined && (
+          <ValueRow label={t('renewal.validUntil')} value={formatFullDate(expiryDate)} />
+        )}
       </ListSection>
       <ListSection>
         <ReferenceRow reference={transaction.reference} />
@@ -63,6 +67,15 @@ export function SucceededResult({ transaction }: { transaction: Transaction }) {
       </ListSection>
     </ScreenLayout>
   );
+}
+
+function findRenewedExpiryDate({ type, lineId, createdAt }: Transaction, lines: Line[]) {
+  const line = lines.find(candidate => candidate.id === lineId);
+  const isRenewal = type === 'renewal' || type === 'renewal_deferred';
+  // A line that was read before the renewal still has the previous date.
+  return isRenewal && line && Date.parse(line.lastSync) >= Date.parse(createdAt)
+    ? line.expiryDate
+    : undefined;
 }
 
 function getSuccessTitle({ type, amountFils }: Transaction): string {

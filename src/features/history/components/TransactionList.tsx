@@ -71,6 +71,7 @@ export function TransactionList({ filter, header, emptyState }: TransactionListP
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={{
+        flexGrow: 1,
         paddingHorizontal: SCREEN_PADDING,
         paddingBottom: insets.bottom + SCREEN_PADDING,
       }}

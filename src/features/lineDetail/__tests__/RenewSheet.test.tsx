@@ -1,7 +1,7 @@
 import { screen } from 'expo-router/testing-library';
 
 import { buildQuote, createOrderServer } from '@test/orderRecords';
-import { buildLine } from '@test/records';
+import { buildLine, buildTransaction } from '@test/records';
 import { pressButton, renderApp } from '@test/renderApp';
 
 async function openRenewSheet(overrides: object = {}) {
@@ -83,4 +83,13 @@ it('is not offered after recharging a line that is not due', async () => {
   await rechargeLine({ expiryDate: '2027-01-21' });
   expect(screen.getByText('Recharged 5.000 JOD')).toBeVisible();
   expect(screen.queryByRole('button', { name: 'Renew now' })).toBeNull();
+});
+
+it("shows the line's expiry date on the result of a renewal", async () => {
+  const server = await openRenewSheet({ expiryDate: '2027-02-20' });
+  server.setResponse('get', '/v1/idempotency-keys/{id}', () =>
+    buildTransaction({ type: 'renewal', method: 'balance' }),
+  );
+  await pressButton('Renew now');
+  expect(screen.getByText('20 Feb 2027')).toBeVisible();
 });

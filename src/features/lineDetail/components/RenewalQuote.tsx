@@ -5,10 +5,8 @@ import { ValueRow } from '@/components/ValueRow';
 import type { Quote } from '@/data/api/schema';
 import { useLines } from '@/data/queries/home';
 import { t } from '@/i18n';
-import { formatWithPattern } from '@/i18n/dates';
+import { formatFullDate } from '@/i18n/dates';
 import { formatJod } from '@/i18n/quantities';
-
-const DATE_PATTERN = 'D MMM YYYY';
 
 export function RenewalQuote({ quote }: { quote: Quote }) {
   const lines = useLines();
@@ -25,19 +23,13 @@ export function RenewalQuote({ quote }: { quote: Quote }) {
           value={formatJod(quote.totalFils)}
         />
         {isDeferred && debtDueDate !== undefined && (
-          <ValueRow
-            label={t('renewal.dueDate')}
-            value={formatWithPattern(debtDueDate, DATE_PATTERN)}
-          />
+          <ValueRow label={t('renewal.dueDate')} value={formatFullDate(debtDueDate)} />
         )}
         {!isDeferred && balanceAfterFils !== undefined && (
           <ValueRow label={t('transactions.newBalance')} value={formatJod(balanceAfterFils)} />
         )}
         {validUntil !== undefined && (
-          <ValueRow
-            label={t('renewal.validUntil')}
-            value={formatWithPattern(validUntil, DATE_PATTERN)}
-          />
+          <ValueRow label={t('renewal.validUntil')} value={formatFullDate(validUntil)} />
         )}
       </ListSection>
       {isDeferred && <Banner tone="info" message={t('renewal.payLaterNotice')} />}

@@ -21,7 +21,7 @@ export function SignedInUserCard() {
         </View>
         <Column flex={1}>
           <SupportingText color="onGradientVariant">{t('settings.signedInAs')}</SupportingText>
-          <Text weight="semibold" color="onGradient">
+          <Text weight="semibold" color="onGradient" numberOfLines={1} ellipsizeMode="middle">
             {isolateLtr(email)}
           </Text>
         </Column>

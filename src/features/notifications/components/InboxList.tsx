@@ -36,7 +36,7 @@ export function InboxList({ query }: { query: ReturnType<typeof useInboxQuery> }
       )}
       // FlatList repeats this call when its height changes, as it does when an error appears.
       onEndReached={query.hasNextPage && !query.isError ? loadNextPage : undefined}
-      contentContainerStyle={{ paddingHorizontal: SCREEN_PADDING, paddingBottom }}
+      contentContainerStyle={{ flexGrow: 1, paddingHorizontal: SCREEN_PADDING, paddingBottom }}
       ListHeaderComponent={
         <Column gap={CARD_GAP} style={{ paddingBottom: CARD_GAP }}>
           <StaleBanner query={query} />
