@@ -22,10 +22,10 @@ type TestCard struct {
 
 // TestCards lists the cards that the simulator knows.
 var TestCards = []TestCard{
-	{ApprovedCard, "approved"},
+	{ApprovedCard, "succeeds"},
 	{DeclinedCard, "declined"},
 	{ThreeDSecureCard, "3-D Secure"},
-	{SlowCard, "slow: approved after 75 s"},
+	{SlowCard, "slow: takes 75 s"},
 }
 
 // A token embeds its test card number, so tokens need no storage.
