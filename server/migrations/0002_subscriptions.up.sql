@@ -48,7 +48,7 @@ CREATE TABLE lines (
     nickname text NOT NULL DEFAULT '',
     created_at timestamptz NOT NULL
 );
-CREATE INDEX ON lines (user_id);
+CREATE INDEX ON lines (user_id) INCLUDE (subscription_id);
 
 CREATE TABLE link_requests (
     id uuid PRIMARY KEY,

@@ -11,6 +11,7 @@ import (
 
 	"github.com/alicebob/miniredis/v2"
 	"github.com/samber/lo"
+	"golang.org/x/sync/semaphore"
 
 	"sila/server/internal/app"
 	"sila/server/internal/config"
@@ -73,10 +74,8 @@ func (e *Environment) ProcessOutbox(ctx context.Context) error {
 		if err != nil || len(messages) == 0 {
 			return err
 		}
-		for _, message := range messages {
-			if err := dispatcher.ProcessMessage(ctx, message); err != nil {
-				return err
-			}
+		if err := dispatcher.ProcessMessages(ctx, messages, semaphore.NewWeighted(1)); err != nil {
+			return err
 		}
 	}
 }

@@ -54,13 +54,14 @@ func deliverDataBundle(ctx context.Context, received *ledger.Journal, giftID uui
 		return fmt.Errorf("get gift %s: %w", giftID, err)
 	}
 	name := i18n.TranslateAll("gift.bundle_name", i18n.Params{"Sender": i18n.FormatMsisdn(*received.Transaction.SenderMsisdn)})
-	err = received.Tx.InsertBundle(ctx, postgres.InsertBundleParams{
+	err = received.Tx.Deferred.InsertBundle(ctx, postgres.InsertBundleParams{
 		ID:             postgres.NewID(),
 		SubscriptionID: received.Subscription.ID,
 		Kind:           postgres.UnitKindData,
 		NameEn:         name.En,
 		NameAr:         name.Ar,
 		Total:          *received.Transaction.DataMB,
+		Remaining:      *received.Transaction.DataMB,
 		StartsAt:       received.Now,
 		ExpiresAt:      received.Now.AddDate(0, 0, int(gift.ValidityDays)),
 	})

@@ -28,7 +28,7 @@ func (s *Service) SettleTransaction(ctx context.Context, journal *ledger.Journal
 	if err != nil {
 		return err
 	}
-	err = journal.Tx.InsertGift(ctx, postgres.InsertGiftParams{
+	err = journal.Tx.Deferred.InsertGift(ctx, postgres.InsertGiftParams{
 		TransactionID:           transaction.ID,
 		SenderSubscriptionID:    transaction.SubscriptionID,
 		RecipientSubscriptionID: transaction.TargetSubscriptionID,

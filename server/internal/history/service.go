@@ -51,12 +51,12 @@ func (s *Service) GetDetail(ctx context.Context, userID, transactionID uuid.UUID
 
 // GetEntryByIdempotencyKey returns the transaction that the user created with key.
 func (s *Service) GetEntryByIdempotencyKey(ctx context.Context, userID, key uuid.UUID) (Entry, error) {
-	transaction, err := s.DB.GetTransactionByIdempotencyKey(ctx, userID, key)
+	transactionID, err := s.DB.GetTransactionIDByIdempotencyKey(ctx, userID, key)
 	if postgres.IsNoRows(err) {
 		return Entry{}, problem.ErrNotFound
 	}
 	if err != nil {
 		return Entry{}, fmt.Errorf("get transaction by idempotency key %s: %w", key, err)
 	}
-	return s.GetEntry(ctx, userID, transaction.ID)
+	return s.GetEntry(ctx, userID, transactionID)
 }

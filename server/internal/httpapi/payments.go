@@ -6,6 +6,7 @@ import (
 	"github.com/samber/lo"
 
 	"sila/server/api"
+	"sila/server/internal/history"
 	"sila/server/internal/payment"
 	"sila/server/internal/postgres"
 )
@@ -16,16 +17,13 @@ func (h *Handlers) CreateQuote(ctx context.Context, request api.CreateQuoteReque
 }
 
 func (h *Handlers) CreateTransaction(ctx context.Context, request api.CreateTransactionRequestObject) (api.CreateTransactionResponseObject, error) {
-	transactionID, err := h.Payments.CreatePayment(ctx, payment.Request{
+	created, err := h.Payments.CreatePayment(ctx, payment.Request{
 		UserID:          getUserID(ctx),
 		IdempotencyKey:  request.Params.IdempotencyKey,
 		Intent:          parseIntent(request.Body.Intent),
 		QuotedTotalFils: request.Body.QuotedTotalFils,
 	})
-	if err != nil {
-		return nil, err
-	}
-	entry, err := h.History.GetEntry(ctx, getUserID(ctx), transactionID)
+	entry := history.NewEntry(created.Transaction, getUserID(ctx), created.LineID)
 	return api.CreateTransaction200JSONResponse(toTransaction(entry)), err
 }
 

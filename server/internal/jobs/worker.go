@@ -13,6 +13,7 @@ import (
 	"github.com/hibiken/asynq"
 	"github.com/redis/go-redis/v9"
 	"github.com/samber/lo"
+	"golang.org/x/sync/semaphore"
 
 	"sila/server/internal/outbox"
 	"sila/server/internal/postgres"
@@ -20,7 +21,7 @@ import (
 
 const (
 	pollInterval   = 100 * time.Millisecond
-	claimBatchSize = 200
+	claimBatchSize = 500
 	defaultQueue   = "default"
 )
 
@@ -36,8 +37,8 @@ type PeriodicJob struct {
 type Worker struct {
 	Redis      *redis.Client
 	Dispatcher *outbox.Dispatcher
-	// QueuesByKind moves outbox kinds off the default queue. Each queue runs Concurrency tasks of its
-	// own, so an outside system that hangs delays only its queue.
+	// QueuesByKind moves outbox kinds off the default queue. Each queue runs Concurrency messages of
+	// its own, so an outside system that hangs delays only its queue.
 	QueuesByKind map[string]string
 	Concurrency  int
 	PeriodicJobs []PeriodicJob
@@ -52,7 +53,7 @@ func (w *Worker) Run(ctx context.Context) error {
 			TaskCheckInterval: pollInterval,
 			LogLevel:          asynq.ErrorLevel,
 		})
-		if err := server.Start(asynq.HandlerFunc(w.processTask)); err != nil {
+		if err := server.Start(w.newTaskHandler()); err != nil {
 			return fmt.Errorf("start asynq server for queue %q: %w", queue, err)
 		}
 		defer server.Shutdown()
@@ -75,26 +76,31 @@ func (w *Worker) relayMessages(ctx context.Context) error {
 		return err
 	}
 	client := asynq.NewClientFromRedisClient(w.Redis)
-	for _, message := range messages {
-		payload, err := json.Marshal(message)
+	// A task carries all claimed messages of one kind, which then share its Redis commands and one commit.
+	for kind, batch := range lo.GroupBy(messages, func(message postgres.OutboxMessage) string { return message.Kind }) {
+		payload, err := json.Marshal(batch)
 		if err != nil {
-			return fmt.Errorf("encode outbox message %d: %w", message.ID, err)
+			return fmt.Errorf("encode %d %s messages: %w", len(batch), kind, err)
 		}
-		queue := cmp.Or(w.QueuesByKind[message.Kind], defaultQueue)
-		task := asynq.NewTask(message.Kind, payload, asynq.Queue(queue), asynq.MaxRetry(0), asynq.Deadline(deadline))
+		queue := cmp.Or(w.QueuesByKind[kind], defaultQueue)
+		task := asynq.NewTask(kind, payload, asynq.Queue(queue), asynq.MaxRetry(0), asynq.Deadline(deadline))
 		if _, err := client.EnqueueContext(ctx, task); err != nil {
-			return fmt.Errorf("enqueue outbox message %d: %w", message.ID, err)
+			return fmt.Errorf("enqueue %d %s messages: %w", len(batch), kind, err)
 		}
 	}
 	return nil
 }
 
-func (w *Worker) processTask(ctx context.Context, task *asynq.Task) error {
-	var message postgres.OutboxMessage
-	if err := json.Unmarshal(task.Payload(), &message); err != nil {
-		return fmt.Errorf("decode task %s: %w", task.Type(), err)
+// newTaskHandler returns a handler whose tasks together run at most Concurrency messages at a time.
+func (w *Worker) newTaskHandler() asynq.HandlerFunc {
+	concurrency := semaphore.NewWeighted(int64(w.Concurrency))
+	return func(ctx context.Context, task *asynq.Task) error {
+		var messages []postgres.OutboxMessage
+		if err := json.Unmarshal(task.Payload(), &messages); err != nil {
+			return fmt.Errorf("decode task %s: %w", task.Type(), err)
+		}
+		return w.Dispatcher.ProcessMessages(ctx, messages, concurrency)
 	}
-	return w.Dispatcher.ProcessMessage(ctx, message)
 }
 
 func runPeriodically(ctx context.Context, job PeriodicJob) {

@@ -51,7 +51,7 @@ func CreateJournal(ctx context.Context, tx *postgres.Tx, subscription postgres.S
 		if err != nil {
 			return nil, fmt.Errorf("insert %s transaction on subscription %s: %w", params.Type, subscription.ID, err)
 		}
-		return &Journal{Tx: tx, Now: params.CreatedAt, Transaction: transaction, Subscription: subscription}, nil
+		return &Journal{Tx: tx, Now: transaction.CreatedAt, Transaction: transaction, Subscription: subscription}, nil
 	}
 }
 
@@ -104,7 +104,7 @@ func (j *Journal) MarkFailed(failureCode string) {
 // operator.
 func (j *Journal) Save(ctx context.Context) error {
 	transaction := j.Transaction
-	err := j.Tx.UpdateTransaction(ctx, postgres.UpdateTransactionParams{
+	err := j.Tx.Deferred.UpdateTransaction(ctx, postgres.UpdateTransactionParams{
 		ID:                  transaction.ID,
 		Status:              transaction.Status,
 		FailureCode:         transaction.FailureCode,

@@ -65,7 +65,7 @@ func (j *Journal) PostEntries(ctx context.Context, entries ...Entry) error {
 		params.InvoiceIds = append(params.InvoiceIds, entry.InvoiceID)
 		params.AmountsFils = append(params.AmountsFils, entry.AmountFils)
 		if entry.Account == postgres.LedgerAccountInvoice {
-			if err := j.Tx.AdjustInvoicePaidAmount(ctx, entry.AmountFils, j.Now, entry.InvoiceID); err != nil {
+			if err := j.Tx.Deferred.AdjustInvoicePaidAmount(ctx, entry.AmountFils, j.Now, entry.InvoiceID); err != nil {
 				return fmt.Errorf("adjust invoice %s by %d fils: %w", entry.InvoiceID, entry.AmountFils, err)
 			}
 		}

@@ -82,8 +82,10 @@ func listAllowances(plan postgres.Plan) []Allowance {
 
 // addPlanBundles gives the subscription one bundle for each allowance of plan.
 func addPlanBundles(ctx context.Context, tx *postgres.Tx, subscriptionID uuid.UUID, plan postgres.Plan, startsAt, expiresAt time.Time) error {
-	if _, err := tx.InsertBundles(ctx, buildPlanBundles(subscriptionID, plan, startsAt, expiresAt)); err != nil {
-		return fmt.Errorf("insert bundles of plan %q on subscription %s: %w", plan.Code, subscriptionID, err)
+	for _, bundle := range buildPlanBundles(subscriptionID, plan, startsAt, expiresAt) {
+		if err := tx.Deferred.InsertBundle(ctx, postgres.InsertBundleParams(bundle)); err != nil {
+			return fmt.Errorf("insert bundle of plan %q on subscription %s: %w", plan.Code, subscriptionID, err)
+		}
 	}
 	return nil
 }

@@ -22,7 +22,7 @@ func GetRenewedExpiryDate(subscription postgres.Subscription, plan postgres.Plan
 // returns the new expiry date.
 func ExtendSubscription(ctx context.Context, tx *postgres.Tx, subscription postgres.Subscription, plan postgres.Plan, now time.Time) (time.Time, error) {
 	expiryDate := GetRenewedExpiryDate(subscription, plan, now)
-	if err := tx.SetSubscriptionExpiryDate(ctx, subscription.ID, &expiryDate); err != nil {
+	if err := tx.Deferred.SetSubscriptionExpiryDate(ctx, subscription.ID, &expiryDate); err != nil {
 		return time.Time{}, fmt.Errorf("extend subscription %s: %w", subscription.ID, err)
 	}
 	return expiryDate, addPlanBundles(ctx, tx, subscription.ID, plan, now, calendar.EndOfDay(expiryDate))

@@ -108,6 +108,7 @@ func (r *serviceRecord) startPeriod(ctx context.Context, startsAt time.Time) err
 		NameEn:         r.service.NameEn,
 		NameAr:         r.service.NameAr,
 		Total:          *r.service.UnitAmount,
+		Remaining:      *r.service.UnitAmount,
 		StartsAt:       startsAt,
 		ExpiresAt:      endsAt,
 	})

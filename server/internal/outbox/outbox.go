@@ -7,12 +7,20 @@ import (
 	"errors"
 	"fmt"
 	"log/slog"
+	"runtime/debug"
 	"time"
+
+	"github.com/samber/lo"
+	"golang.org/x/sync/errgroup"
+	"golang.org/x/sync/semaphore"
 
 	"sila/server/internal/postgres"
 )
 
-const maxRetryDelay = 5 * time.Minute
+const (
+	maxRetryDelay = 5 * time.Minute
+	deleteTimeout = 5 * time.Second
+)
 
 // ErrPending asks for another attempt without logging a failure. A polling handler returns it.
 var ErrPending = errors.New("result is still pending")
@@ -26,7 +34,7 @@ func (kind Kind[Payload]) Enqueue(ctx context.Context, tx *postgres.Tx, payload 
 	if err != nil {
 		return fmt.Errorf("encode outbox message %s: %w", kind, err)
 	}
-	if err := tx.InsertOutboxMessage(ctx, string(kind), encoded, runAt); err != nil {
+	if err := tx.Deferred.InsertOutboxMessage(ctx, string(kind), encoded, runAt); err != nil {
 		return fmt.Errorf("insert outbox message %s: %w", kind, err)
 	}
 	return nil
@@ -68,22 +76,51 @@ func (d *Dispatcher) ClaimMessages(ctx context.Context, limit int32) ([]postgres
 	return messages, nil
 }
 
-// ProcessMessage deletes a claimed message when its handler succeeds, and otherwise reschedules it
-// with exponential backoff from one second.
-func (d *Dispatcher) ProcessMessage(ctx context.Context, message postgres.OutboxMessage) error {
-	err := d.runHandler(ctx, message)
-	if err == nil {
-		return d.DB.DeleteOutboxMessage(ctx, message.ID)
+// ProcessMessages runs the handlers of claimed messages, each with one unit of concurrency, and
+// deletes those that succeeded with one statement. When ctx ends, the messages that have not
+// started wait for the end of their lease.
+func (d *Dispatcher) ProcessMessages(ctx context.Context, messages []postgres.OutboxMessage, concurrency *semaphore.Weighted) error {
+	var group errgroup.Group
+	succeededIDs := make(chan int64, len(messages))
+	for _, message := range messages {
+		if concurrency.Acquire(ctx, 1) != nil {
+			break
+		}
+		group.Go(func() error {
+			defer concurrency.Release(1)
+			if err := d.runHandler(ctx, message); err != nil {
+				return d.rescheduleMessage(ctx, message, err)
+			}
+			succeededIDs <- message.ID
+			return nil
+		})
 	}
-	if !errors.Is(err, ErrPending) {
+	err := group.Wait()
+	close(succeededIDs)
+
+	// One handler that runs until ctx ends must not make the others repeat.
+	ctx, cancel := context.WithTimeout(context.WithoutCancel(ctx), deleteTimeout)
+	defer cancel()
+	return errors.Join(err, d.DB.DeleteOutboxMessages(ctx, lo.ChannelToSlice(succeededIDs)))
+}
+
+// rescheduleMessage backs off exponentially from one second.
+func (d *Dispatcher) rescheduleMessage(ctx context.Context, message postgres.OutboxMessage, handlerError error) error {
+	if !errors.Is(handlerError, ErrPending) {
 		slog.WarnContext(ctx, "outbox handler failed",
-			"kind", message.Kind, "messageId", message.ID, "attemptCount", message.AttemptCount, "error", err)
+			"kind", message.Kind, "messageId", message.ID, "attemptCount", message.AttemptCount, "error", handlerError)
 	}
 	retryDelay := min(time.Second<<min(message.AttemptCount-1, 10), maxRetryDelay)
 	return d.DB.RescheduleOutboxMessage(ctx, message.ID, d.Now().Add(retryDelay))
 }
 
-func (d *Dispatcher) runHandler(ctx context.Context, message postgres.OutboxMessage) error {
+// runHandler turns a panic into an error, so that one message cannot stop the worker.
+func (d *Dispatcher) runHandler(ctx context.Context, message postgres.OutboxMessage) (err error) {
+	defer func() {
+		if recovered := recover(); recovered != nil {
+			err = fmt.Errorf("panic: %v\n%s", recovered, debug.Stack())
+		}
+	}()
 	for _, handler := range d.Handlers {
 		if handler.kind == message.Kind {
 			return handler.handle(ctx, message.Payload)

@@ -32,57 +32,89 @@ type Request struct {
 	QuotedTotalFils int64
 }
 
-// CreatePayment makes the payment once per idempotency key and returns its transaction's id.
-func (s *Service) CreatePayment(ctx context.Context, request Request) (uuid.UUID, error) {
+// Payment is a transaction as its payer sees it.
+type Payment struct {
+	Transaction postgres.Transaction
+	LineID      *uuid.UUID // Nil when the payer has not linked the subscription.
+}
+
+// CreatePayment makes the payment once per idempotency key and returns its current state.
+func (s *Service) CreatePayment(ctx context.Context, request Request) (Payment, error) {
 	// The hash is keyed because the request may contain a voucher code.
 	requestHash := s.HashSecret.Hash("request", string(lo.Must(json.Marshal(request))))
-	var transaction postgres.Transaction
+	var payment Payment
 	var isNew bool
 	err := s.DB.RunInTransaction(ctx, func(tx *postgres.Tx) (err error) {
-		if _, err := tx.LockUser(ctx, request.UserID); err != nil {
+		if err := tx.Deferred.LockPayer(ctx, request.UserID); err != nil {
 			return fmt.Errorf("lock user %s: %w", request.UserID, err)
 		}
-		transaction, err = tx.GetTransactionByIdempotencyKey(ctx, request.UserID, request.IdempotencyKey)
+		payment.Transaction.ID, err = tx.GetTransactionIDByIdempotencyKey(ctx, request.UserID, request.IdempotencyKey)
 		if isNew = postgres.IsNoRows(err); isNew {
-			transaction, err = s.createTransaction(ctx, tx, request, requestHash)
+			payment, err = s.createTransaction(ctx, tx, request, requestHash)
 		}
 		return err
 	})
-	if err != nil {
-		return uuid.Nil, err
+	switch {
+	case err != nil:
+		return Payment{}, err
+	case !isNew:
+		return s.replayPayment(ctx, request.UserID, payment.Transaction.ID, requestHash)
+	case request.Intent.Method == postgres.PaymentMethodCard:
+		return s.chargeCard(ctx, request.UserID, payment.Transaction.ID)
+	default:
+		return payment, nil
 	}
-	if !bytes.Equal(transaction.RequestHash, requestHash) {
-		return uuid.Nil, errIdempotencyKeyReused
-	}
-	if isNew && transaction.Method == postgres.PaymentMethodCard {
-		// The payment is committed, so an error leaves it pending for the outbox to retry.
-		if err := s.SettleCardPayment(ctx, transaction.ID); err != nil && !errors.Is(err, outbox.ErrPending) {
-			slog.WarnContext(ctx, "settle card payment", "transactionId", transaction.ID, "error", err)
-		}
-	}
-	return transaction.ID, nil
 }
 
-func (s *Service) createTransaction(ctx context.Context, tx *postgres.Tx, request Request, requestHash []byte) (postgres.Transaction, error) {
+func (s *Service) replayPayment(ctx context.Context, userID, transactionID uuid.UUID, requestHash []byte) (Payment, error) {
+	payment, err := s.getPayment(ctx, userID, transactionID)
+	if err == nil && !bytes.Equal(payment.Transaction.RequestHash, requestHash) {
+		return Payment{}, errIdempotencyKeyReused
+	}
+	return payment, err
+}
+
+func (s *Service) chargeCard(ctx context.Context, userID, transactionID uuid.UUID) (Payment, error) {
+	// The payment is committed, so an error leaves it pending for the outbox to retry.
+	if err := s.SettleCardPayment(ctx, transactionID); err != nil && !errors.Is(err, outbox.ErrPending) {
+		slog.WarnContext(ctx, "settle card payment", "transactionId", transactionID, "error", err)
+	}
+	return s.getPayment(ctx, userID, transactionID)
+}
+
+func (s *Service) getPayment(ctx context.Context, userID, transactionID uuid.UUID) (Payment, error) {
+	row, err := s.DB.GetHistoryEntry(ctx, userID, transactionID)
+	if err != nil {
+		return Payment{}, fmt.Errorf("get transaction %s: %w", transactionID, err)
+	}
+	return Payment(row), nil
+}
+
+func (s *Service) createTransaction(ctx context.Context, tx *postgres.Tx, request Request, requestHash []byte) (Payment, error) {
 	limit := ratelimit.Limit{Name: "payment", MaxCount: s.Limits.PaymentsPerMinute, Window: time.Minute}
 	quoted, err := s.quoteIntent(ctx, tx, request.UserID, request.Intent, limit)
 	if err != nil {
-		return postgres.Transaction{}, postgres.CommitIfRefused(err)
+		return Payment{}, postgres.CommitIfRefused(err)
 	}
 	if quoted.Quote.TotalFils() != request.QuotedTotalFils {
-		return postgres.Transaction{}, postgres.CommitIfRefused(errQuoteChanged)
+		return Payment{}, postgres.CommitIfRefused(errQuoteChanged)
 	}
 	journal, err := ledger.CreateJournal(ctx, tx, quoted.Party.Subscription, buildTransactionParams(request, requestHash, quoted))
 	if err != nil {
-		return postgres.Transaction{}, err
+		return Payment{}, err
 	}
 	if quoted.Target.ID != quoted.Party.ID {
 		journal.Recipient = &quoted.Target.Subscription
 	}
 	if err := s.collectPayment(ctx, journal, request.Intent); err != nil {
-		return postgres.Transaction{}, err
+		return Payment{}, err
 	}
-	return journal.Transaction, s.SaveTransaction(ctx, journal)
+	if quoted.Party.LineID != nil {
+		err = s.saveAndAnnounce(ctx, journal, request.UserID)
+	} else {
+		err = s.SaveTransaction(ctx, journal)
+	}
+	return Payment{Transaction: journal.Transaction, LineID: quoted.Party.LineID}, err
 }
 
 func (s *Service) collectPayment(ctx context.Context, journal *ledger.Journal, intent Intent) error {

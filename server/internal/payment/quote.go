@@ -22,10 +22,7 @@ var (
 )
 
 // Party is a locked subscription. LineID is set when the payer has linked it.
-type Party struct {
-	postgres.Subscription
-	LineID *uuid.UUID
-}
+type Party = postgres.PartyRow
 
 // QuoteInput is an intent with its locked subscriptions. For a voucher, Intent.AmountFils holds the
 // voucher's value.
@@ -93,7 +90,7 @@ type QuotedIntent struct {
 func (s *Service) CreateQuote(ctx context.Context, userID uuid.UUID, intent Intent) (QuotedIntent, error) {
 	var quoted QuotedIntent
 	err := s.DB.RunInTransaction(ctx, func(tx *postgres.Tx) (err error) {
-		if _, err := tx.LockUser(ctx, userID); err != nil {
+		if err := tx.Deferred.LockPayer(ctx, userID); err != nil {
 			return fmt.Errorf("lock user %s: %w", userID, err)
 		}
 		limit := ratelimit.Limit{Name: "quote", MaxCount: s.Limits.QuotesPerMinute, Window: time.Minute}
@@ -107,18 +104,22 @@ func (s *Service) CreateQuote(ctx context.Context, userID uuid.UUID, intent Inte
 func (s *Service) quoteIntent(ctx context.Context, tx *postgres.Tx, userID uuid.UUID, intent Intent, limit ratelimit.Limit) (quoted QuotedIntent, err error) {
 	quoted.Intent = intent
 	quoted.Now = s.Now()
-	if err := limit.Consume(ctx, tx.Queries, userID.String(), quoted.Now); err != nil {
+	rows, err := s.lockRows(ctx, tx, userID, quoted.QuoteInput, limit)
+	if err != nil {
+		return quoted, err
+	}
+	if err := limit.CheckCounter(rows.Counter, quoted.Now); err != nil {
 		return quoted, err
 	}
 	handler, isSupported := s.Handlers[intent.Type]
 	if !isSupported {
 		return quoted, problem.NewMalformed(fmt.Sprintf("unsupported intent type %q", intent.Type))
 	}
-	if quoted.Party, quoted.Target, err = lockParties(ctx, tx, userID, intent); err != nil {
+	if quoted.Party, quoted.Target, err = selectParties(rows.Parties, intent); err != nil {
 		return quoted, err
 	}
 	if intent.Method == postgres.PaymentMethodVoucher {
-		voucher, err := s.findVoucher(ctx, tx, userID, intent.VoucherCode)
+		voucher, err := selectVoucher(ctx, tx, rows, userID, quoted.Now)
 		if err != nil {
 			return quoted, err
 		}
@@ -133,7 +134,26 @@ func (s *Service) quoteIntent(ctx context.Context, tx *postgres.Tx, userID uuid.
 	return quoted, err
 }
 
-func lockParties(ctx context.Context, tx *postgres.Tx, userID uuid.UUID, intent Intent) (party, target Party, err error) {
+func (s *Service) lockRows(ctx context.Context, tx *postgres.Tx, userID uuid.UUID, input QuoteInput, limit ratelimit.Limit) (postgres.QuoteRows, error) {
+	params := postgres.QuoteRowsParams{
+		UserID:       userID,
+		LineID:       input.Intent.LineID,
+		TargetMsisdn: input.Intent.TargetMsisdn,
+		Now:          input.Now,
+		RateLimitKey: limit.BuildKey(userID.String()),
+		WindowEndsAt: input.Now.Add(limit.Window),
+	}
+	if input.Intent.Method == postgres.PaymentMethodVoucher {
+		params.Voucher = s.buildVoucherLookup(userID, input.Intent.VoucherCode, input.Now)
+	}
+	rows, err := tx.LockQuoteRows(ctx, params)
+	if err != nil {
+		return rows, fmt.Errorf("lock rows of a quote for user %s: %w", userID, err)
+	}
+	return rows, nil
+}
+
+func selectParties(rows []Party, intent Intent) (party, target Party, err error) {
 	hasLine, hasNumber := intent.LineID != nil, intent.TargetMsisdn != ""
 	if intent.Type == IntentGift && (!hasLine || !hasNumber) {
 		return party, target, problem.NewMalformed("a gift needs both lineId and targetMsisdn")
@@ -141,16 +161,12 @@ func lockParties(ctx context.Context, tx *postgres.Tx, userID uuid.UUID, intent 
 	if intent.Type != IntentGift && hasLine == hasNumber {
 		return party, target, problem.NewMalformed("expected exactly one of lineId and targetMsisdn")
 	}
-	rows, err := tx.LockPaymentSubscriptions(ctx, userID, intent.LineID, intent.TargetMsisdn)
-	if err != nil {
-		return party, target, fmt.Errorf("lock subscriptions for user %s: %w", userID, err)
-	}
 	for _, row := range rows {
 		if hasLine && row.LineID != nil && *row.LineID == *intent.LineID {
-			party = Party{Subscription: row.Subscription, LineID: row.LineID}
+			party = row
 		}
-		if row.Subscription.Msisdn == intent.TargetMsisdn {
-			target = Party{Subscription: row.Subscription, LineID: row.LineID}
+		if row.Msisdn == intent.TargetMsisdn {
+			target = row
 		}
 	}
 	switch {
@@ -163,7 +179,7 @@ func lockParties(ctx context.Context, tx *postgres.Tx, userID uuid.UUID, intent 
 	case !hasNumber:
 		target = party
 	}
-	// A termination can commit while this query waits for the row lock.
+	// A termination can commit while the query waits for the row lock.
 	isTerminated := party.Status == postgres.SubscriptionStatusTerminated || target.Status == postgres.SubscriptionStatusTerminated
 	if isTerminated || (intent.SubscriptionID != nil && *intent.SubscriptionID != target.ID) {
 		return party, target, ErrSubscriptionEnded

@@ -3,6 +3,7 @@ package payment
 import (
 	"context"
 
+	"github.com/google/uuid"
 	"github.com/samber/lo"
 
 	"sila/server/internal/events"
@@ -15,11 +16,17 @@ import (
 
 // SaveTransaction stores a new or changed transaction and tells its payer and its linked user.
 func (s *Service) SaveTransaction(ctx context.Context, journal *ledger.Journal) error {
-	transaction := journal.Transaction
-	linkedUserID, isLinked, err := notification.FindLinkedUser(ctx, journal.Tx, transaction.SubscriptionID)
+	linkedUserID, _, err := notification.FindLinkedUser(ctx, journal.Tx, journal.Transaction.SubscriptionID)
 	if err != nil {
 		return err
 	}
+	return s.saveAndAnnounce(ctx, journal, linkedUserID)
+}
+
+// saveAndAnnounce takes uuid.Nil as linkedUserID for a subscription that no user has linked.
+func (s *Service) saveAndAnnounce(ctx context.Context, journal *ledger.Journal, linkedUserID uuid.UUID) error {
+	transaction := journal.Transaction
+	isLinked := linkedUserID != uuid.Nil
 	isOwnLine := isLinked && linkedUserID == lo.FromPtr(transaction.UserID)
 	if journal.IsSettling {
 		metrics.CountSettlement(journal.Tx, transaction)

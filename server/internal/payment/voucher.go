@@ -48,20 +48,23 @@ func InsertVoucher(ctx context.Context, tx *postgres.Tx, hashSecret secret.Key, 
 	return rowCount > 0, nil
 }
 
-// findVoucher counts an unknown, expired or redeemed code towards the user's lockout.
-func (s *Service) findVoucher(ctx context.Context, tx *postgres.Tx, userID uuid.UUID, code string) (postgres.Voucher, error) {
-	now := s.Now()
-	if _, err := voucherLockout.Check(ctx, tx, now, userID.String()); err != nil {
+func (s *Service) buildVoucherLookup(userID uuid.UUID, code string, now time.Time) *postgres.VoucherLookup {
+	return &postgres.VoucherLookup{
+		LockoutKey: voucherLockout.BuildKey(userID.String()),
+		CodeHash:   hashVoucherCode(s.HashSecret, code),
+		Today:      calendar.ToDate(now),
+	}
+}
+
+// selectVoucher counts an unknown, expired or redeemed code towards the user's lockout.
+func selectVoucher(ctx context.Context, tx *postgres.Tx, rows postgres.QuoteRows, userID uuid.UUID, now time.Time) (postgres.Voucher, error) {
+	if err := voucherLockout.CheckRows(rows.Lockouts, now); err != nil {
 		return postgres.Voucher{}, err
 	}
-	voucher, err := tx.GetRedeemableVoucher(ctx, hashVoucherCode(s.HashSecret, code), calendar.ToDate(now))
-	if postgres.IsNoRows(err) {
-		return voucher, voucherLockout.RecordFailure(ctx, tx, now, userID.String())
+	if len(rows.Vouchers) == 0 {
+		return postgres.Voucher{}, voucherLockout.RecordFailure(ctx, tx, now, userID.String())
 	}
-	if err != nil {
-		return voucher, fmt.Errorf("get voucher: %w", err)
-	}
-	return voucher, nil
+	return rows.Vouchers[0], nil
 }
 
 // redeemVoucher fails, and so rolls the payment back, when another user redeemed the code first.

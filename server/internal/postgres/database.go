@@ -10,8 +10,6 @@ import (
 	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
 	"github.com/jackc/pgx/v5/pgxpool"
-
-	"sila/server/internal/problem"
 )
 
 // Database runs each embedded query in its own implicit transaction.
@@ -37,48 +35,6 @@ func Connect(ctx context.Context, databaseURL string, maxConnections int32) (*Da
 		return nil, err
 	}
 	return &Database{Queries: New(pool), Pool: pool}, nil
-}
-
-// Tx is an open database transaction.
-type Tx struct {
-	*Queries
-	commitCallbacks []func()
-}
-
-// AfterCommit schedules callback to run once the transaction has committed.
-func (tx *Tx) AfterCommit(callback func()) {
-	tx.commitCallbacks = append(tx.commitCallbacks, callback)
-}
-
-type committedError struct{ error }
-
-// CommitIfRefused makes RunInTransaction commit before it returns err, if err is a refusal, so that
-// the refusal keeps its attempt counter. Any other error still rolls back.
-func CommitIfRefused(err error) error {
-	if _, isRefusal := problem.As(err); isRefusal {
-		return committedError{err}
-	}
-	return err
-}
-
-// RunInTransaction commits when run returns nil or a refusal marked by CommitIfRefused.
-func (db *Database) RunInTransaction(ctx context.Context, run func(tx *Tx) error) error {
-	var tx Tx
-	var refusal committedError
-	err := pgx.BeginFunc(ctx, db.Pool, func(pgxTx pgx.Tx) error {
-		tx.Queries = New(pgxTx)
-		if err := run(&tx); !errors.As(err, &refusal) {
-			return err
-		}
-		return nil
-	})
-	if err != nil {
-		return err
-	}
-	for _, callback := range tx.commitCallbacks {
-		callback()
-	}
-	return refusal.error
 }
 
 // IsNoRows reports whether a single-row query found nothing.

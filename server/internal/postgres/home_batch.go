@@ -8,9 +8,6 @@ import (
 	"github.com/jackc/pgx/v5"
 )
 
-// This file sends several of sqlc's queries in one round trip. sqlc itself can batch only
-// repetitions of one query.
-
 // LineRowsParams selects a user's lines, and their data usage from UsageStartDate until Today.
 type LineRowsParams struct {
 	UserID                     uuid.UUID
@@ -49,9 +46,7 @@ func (db *Database) ReadLineRows(ctx context.Context, params LineRowsParams) (ro
 func (db *Database) ReadHomeRows(ctx context.Context, params LineRowsParams) (rows HomeRows, err error) {
 	batch := buildLineBatch(&rows.LineRows, params)
 	queueList(batch, &rows.RecentTransactions, listRecentTransactions, params.UserID)
-	batch.Queue(getHomeAccountSummary, params.UserID).QueryRow(func(row pgx.Row) error {
-		return row.Scan(&rows.Account.ShortcutActionKeys, &rows.Account.UnreadCount)
-	})
+	queueRow(batch, &rows.Account, getHomeAccountSummary, params.UserID)
 	err = db.Pool.SendBatch(ctx, batch).Close()
 	return rows, err
 }
@@ -62,11 +57,4 @@ func buildLineBatch(target *LineRows, params LineRowsParams) *pgx.Batch {
 	queueList(batch, &target.Bundles, listLineBundles, params.UserID, params.Now)
 	queueList(batch, &target.OpenInvoices, listLineOpenInvoices, params.UserID)
 	return batch
-}
-
-func queueList[Row any](batch *pgx.Batch, target *[]Row, query string, arguments ...any) {
-	batch.Queue(query, arguments...).Query(func(rows pgx.Rows) (err error) {
-		*target, err = pgx.CollectRows(rows, pgx.RowToStructByPos[Row])
-		return err
-	})
 }

@@ -44,7 +44,7 @@ type OrderRequest struct {
 // CreateOrder stores the order of the journal's transaction. The outbox submits it.
 func CreateOrder(ctx context.Context, journal *ledger.Journal, request OrderRequest) error {
 	transaction := journal.Transaction
-	if err := journal.Tx.InsertOrder(ctx, transaction.ID, journal.Now); err != nil {
+	if err := journal.Tx.Deferred.InsertOrder(ctx, transaction.ID, journal.Now); err != nil {
 		return fmt.Errorf("insert order of transaction %s: %w", transaction.ID, err)
 	}
 	characteristics := append([]ordering.Characteristic{

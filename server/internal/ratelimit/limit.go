@@ -22,10 +22,20 @@ type Limit struct {
 
 // Consume counts one request of subject and refuses it beyond the limit.
 func (limit Limit) Consume(ctx context.Context, queries *postgres.Queries, subject string, now time.Time) error {
-	counter, err := queries.IncrementRateLimit(ctx, limit.Name+":"+subject, now.Add(limit.Window), now)
+	counter, err := queries.IncrementRateLimit(ctx, limit.BuildKey(subject), now.Add(limit.Window), now)
 	if err != nil {
 		return fmt.Errorf("increment rate limit %s: %w", limit.Name, err)
 	}
+	return limit.CheckCounter(counter, now)
+}
+
+// BuildKey returns the key of subject's counter.
+func (limit Limit) BuildKey(subject string) string {
+	return limit.Name + ":" + subject
+}
+
+// CheckCounter refuses the request that raised counter beyond the limit.
+func (limit Limit) CheckCounter(counter postgres.IncrementRateLimitRow, now time.Time) error {
 	if int(counter.RequestCount) > limit.MaxCount {
 		return errRateLimited.WithRetryAfter(counter.WindowEndsAt.Sub(now))
 	}
@@ -34,7 +44,7 @@ func (limit Limit) Consume(ctx context.Context, queries *postgres.Queries, subje
 
 // Release undoes one Consume, for a request whose outcome does not count.
 func (limit Limit) Release(ctx context.Context, queries *postgres.Queries, subject string) error {
-	if err := queries.DecrementRateLimit(ctx, limit.Name+":"+subject); err != nil {
+	if err := queries.DecrementRateLimit(ctx, limit.BuildKey(subject)); err != nil {
 		return fmt.Errorf("decrement rate limit %s: %w", limit.Name, err)
 	}
 	return nil

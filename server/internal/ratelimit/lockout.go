@@ -34,6 +34,23 @@ func (lockout Lockout) Check(ctx context.Context, tx *postgres.Tx, now time.Time
 	return lockout.evaluateRows(rows, now)
 }
 
+// BuildKey returns the key of subject's row.
+func (lockout Lockout) BuildKey(subject string) string {
+	return lockout.Name + ":" + subject
+}
+
+// CheckRows returns the Locked refusal while any of rows is locked.
+func (lockout Lockout) CheckRows(rows []postgres.Lockout, now time.Time) error {
+	var remainingLock time.Duration
+	for _, row := range rows {
+		remainingLock = max(remainingLock, row.LockedUntil.Sub(now))
+	}
+	if remainingLock > 0 {
+		return lockout.Locked.WithRetryAfter(remainingLock)
+	}
+	return nil
+}
+
 // RecordFailure counts a failure against each of subjects. It returns the Failure refusal, or the
 // Locked refusal when this failure starts a lock. The caller must commit despite the refusal.
 func (lockout Lockout) RecordFailure(ctx context.Context, tx *postgres.Tx, now time.Time, subjects ...string) error {
@@ -61,7 +78,7 @@ func (lockout Lockout) RecordFailure(ctx context.Context, tx *postgres.Tx, now t
 
 // loadRows returns one row per subject, without the failures that have left the window.
 func (lockout Lockout) loadRows(ctx context.Context, tx *postgres.Tx, now time.Time, subjects []string) ([]postgres.Lockout, error) {
-	keys := lo.Map(subjects, func(subject string, _ int) string { return lockout.Name + ":" + subject })
+	keys := lo.Map(subjects, func(subject string, _ int) string { return lockout.BuildKey(subject) })
 	storedRows, err := tx.ListLockouts(ctx, keys)
 	if err != nil {
 		return nil, fmt.Errorf("read lockout %s: %w", lockout.Name, err)
@@ -78,14 +95,12 @@ func (lockout Lockout) loadRows(ctx context.Context, tx *postgres.Tx, now time.T
 }
 
 func (lockout Lockout) evaluateRows(rows []postgres.Lockout, now time.Time) (attemptsRemaining int, err error) {
+	if err := lockout.CheckRows(rows, now); err != nil {
+		return 0, err
+	}
 	attemptsRemaining = lockout.FailuresPerLock
-	var remainingLock time.Duration
 	for _, row := range rows {
 		attemptsRemaining = min(attemptsRemaining, lockout.FailuresPerLock-len(row.FailureTimes)%lockout.FailuresPerLock)
-		remainingLock = max(remainingLock, row.LockedUntil.Sub(now))
-	}
-	if remainingLock > 0 {
-		return 0, lockout.Locked.WithRetryAfter(remainingLock)
 	}
 	return attemptsRemaining, nil
 }

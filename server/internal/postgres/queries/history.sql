@@ -15,11 +15,12 @@ WHERE t.id = ANY(ARRAY(
             ORDER BY x.created_at DESC, x.id DESC LIMIT 5
         ) recent
         WHERE own.user_id = @user_id
-        UNION (
+        UNION ALL (
             SELECT y.id, y.created_at FROM transactions y WHERE y.user_id = @user_id
             ORDER BY y.created_at DESC, y.id DESC LIMIT 5
         )
     ) candidates
+    GROUP BY candidates.created_at, candidates.id
     ORDER BY candidates.created_at DESC, candidates.id DESC LIMIT 5
 ))
 ORDER BY t.created_at DESC, t.id DESC;

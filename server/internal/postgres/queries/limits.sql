@@ -9,6 +9,9 @@ RETURNING request_count, window_ends_at;
 -- name: DecrementRateLimit :exec
 UPDATE rate_limits SET request_count = greatest(request_count - 1, 0) WHERE key = $1;
 
+-- name: GetLockout :one
+SELECT * FROM lockouts WHERE key = $1;
+
 -- name: ListLockouts :many
 SELECT * FROM lockouts WHERE key = ANY(@keys::text[]);
 

@@ -16,5 +16,5 @@ RETURNING *;
 -- name: RescheduleOutboxMessage :exec
 UPDATE outbox_messages SET next_attempt_at = $2 WHERE id = $1;
 
--- name: DeleteOutboxMessage :exec
-DELETE FROM outbox_messages WHERE id = $1;
+-- name: DeleteOutboxMessages :exec
+DELETE FROM outbox_messages WHERE id = ANY(@ids::bigint[]);

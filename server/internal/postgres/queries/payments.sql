@@ -1,3 +1,6 @@
+-- name: LockPayer :exec
+SELECT FROM users WHERE id = $1 FOR NO KEY UPDATE;
+
 -- name: LockPaymentSubscriptions :many
 -- Locks the subscription of the user's line and the current holder of a number, in id order.
 -- The ids are an array: with IN, PostgreSQL's recheck after a lock wait can drop the second row.

@@ -67,7 +67,7 @@ SELECT * FROM subscriptions WHERE msisdn = $1 AND status <> 'terminated' FOR NO 
 -- name: InsertBundle :exec
 INSERT INTO bundles (
     id, subscription_id, kind, name_en, name_ar, unlimited, total, remaining, starts_at, expires_at
-) VALUES ($1, $2, $3, $4, $5, $6, $7, $7, $8, $9);
+) VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10);
 
 -- name: InsertBundles :copyfrom
 INSERT INTO bundles (

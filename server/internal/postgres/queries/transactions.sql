@@ -29,8 +29,8 @@ SELECT * FROM transactions WHERE id = $1 FOR NO KEY UPDATE;
 -- name: GetTransactionByReference :one
 SELECT * FROM transactions WHERE reference = $1;
 
--- name: GetTransactionByIdempotencyKey :one
-SELECT * FROM transactions
+-- name: GetTransactionIDByIdempotencyKey :one
+SELECT id FROM transactions
 WHERE user_id = @user_id::uuid AND idempotency_key = @idempotency_key::uuid;
 
 -- name: GetTransactionBySourceKey :one
