@@ -3,6 +3,7 @@ import './design-system/configureUnistyles';
 import { registerRootComponent } from 'expo';
 import { ExpoRoot } from 'expo-router';
 import { preventAutoHideAsync } from 'expo-splash-screen';
+import { Fragment, type ComponentType, type PropsWithChildren } from 'react';
 
 import { setApiUrl } from './data/api/client';
 import { startConnectivityMonitor } from './data/connectivity';
@@ -11,7 +12,11 @@ import { DeviceContext, type DeviceAdapters } from './device/adapters';
 
 const routeContext = require.context('../app', true, /\.tsx?$/);
 
-export function registerApp(adapters: DeviceAdapters, apiUrl: string | undefined) {
+export function registerApp(
+  adapters: DeviceAdapters,
+  apiUrl: string | undefined,
+  Wrapper: ComponentType<PropsWithChildren> = Fragment,
+) {
   if (!apiUrl) throw new Error('EXPO_PUBLIC_API_URL was not set when the app was built');
   void preventAutoHideAsync();
   setApiUrl(apiUrl);
@@ -19,7 +24,9 @@ export function registerApp(adapters: DeviceAdapters, apiUrl: string | undefined
   registerRootComponent(() => (
     <DeviceContext value={adapters}>
       <ColorsProvider>
-        <ExpoRoot context={routeContext} />
+        <Wrapper>
+          <ExpoRoot context={routeContext} />
+        </Wrapper>
       </ColorsProvider>
     </DeviceContext>
   ));

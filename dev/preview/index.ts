@@ -5,7 +5,7 @@ import { TextInput } from 'react-native';
 
 import { registerApp } from '@/registerApp';
 import { browserAdapters } from './fakes/browserAdapters';
-import { applyLayoutDirection } from './fakes/layoutDirection';
+import { applyLayoutDirection, DirectionRoot } from './fakes/layoutDirection';
 import { isDesktopWindow, showPhoneFrame } from './phoneFrame';
 
 // Inputs in a bottom sheet call this method, which react-native-web has only under its old name.
@@ -19,5 +19,5 @@ if (isDesktopWindow()) {
 } else {
   applyLayoutDirection();
   // The development server listens on the port before the preview's.
-  registerApp(browserAdapters, `http://127.0.0.1:${Number(location.port) - 1}`);
+  registerApp(browserAdapters, `http://127.0.0.1:${Number(location.port) - 1}`, DirectionRoot);
 }

@@ -1,5 +1,5 @@
 import type { PropsWithChildren } from 'react';
-import { AppRegistry, View } from 'react-native';
+import { View } from 'react-native';
 
 import type { LayoutDirection } from '@/device/adapters';
 
@@ -18,11 +18,10 @@ export function applyLayoutDirection() {
     dir: direction,
     lang: direction === 'rtl' ? 'ar' : 'en',
   });
-  AppRegistry.setWrapperComponentProvider(() => DirectionRoot);
 }
 
 // react-native-web resolves `start` and `end` from the nearest view with a `dir` prop.
-function DirectionRoot({ children }: PropsWithChildren) {
+export function DirectionRoot({ children }: PropsWithChildren) {
   return (
     <View {...{ dir: direction }} style={{ flex: 1 }}>
       {children}
