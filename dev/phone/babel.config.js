@@ -1,1 +1,1 @@
-module.exports = require('../preview/babel.config');
+module.exports = require('../../babel.config');

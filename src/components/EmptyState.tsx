@@ -1,11 +1,11 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { StyleSheet } from 'react-native-unistyles';
 
 import type { Tone } from '@/design-system/colors';
 import { Column } from '@/design-system/layout';
 import { RADII } from '@/design-system/metrics';
+import { useColors } from '@/design-system/useColors';
 import { Text } from './Text';
 import { TintedIcon } from './TintedIcon';
 
@@ -17,10 +17,12 @@ interface IllustratedMessageProps {
 }
 
 export function IllustratedMessage({ icon, tone, title, message }: IllustratedMessageProps) {
+  const colors = useColors();
+  const ringStyle = { borderWidth: 1, borderRadius: RADII.full, borderColor: colors.outline };
   return (
     <Column align="center" gap={8} style={{ paddingHorizontal: 16 }}>
-      <View style={styles.outerRing}>
-        <View style={styles.innerRing}>
+      <View style={{ ...ringStyle, padding: 20, marginBottom: 12 }}>
+        <View style={{ ...ringStyle, padding: 22, backgroundColor: colors.surface }}>
           <TintedIcon icon={icon} tone={tone} size={72} />
         </View>
       </View>
@@ -51,20 +53,3 @@ export function EmptyState({
     </Column>
   );
 }
-
-const styles = StyleSheet.create(theme => ({
-  outerRing: {
-    padding: 20,
-    marginBottom: 12,
-    borderWidth: 1,
-    borderRadius: RADII.full,
-    borderColor: theme.colors.outline,
-  },
-  innerRing: {
-    padding: 22,
-    borderWidth: 1,
-    borderRadius: RADII.full,
-    borderColor: theme.colors.outline,
-    backgroundColor: theme.colors.surface,
-  },
-}));
