@@ -11,6 +11,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Column } from '@/design-system/layout';
 import { CARD_GAP, SCREEN_PADDING } from '@/design-system/metrics';
 import { t } from '@/i18n';
+import { DeferredMount } from './DeferredMount';
 import { SheetBackground, SheetHandle } from './SheetChrome';
 import { SheetContainer, useSheetRegistration } from './SheetProvider';
 import { SupportingText, Text } from './Text';
@@ -68,32 +69,35 @@ export function Sheet({ title, subtitle, titleTrailing, isLocked, onClose, child
       // The ref is null when the dismissal comes from unmounting, which the parent already knows.
       onDismiss={() => modalRef.current && onClose()}
     >
-      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-        <View
-          role="dialog"
-          aria-modal
-          aria-label={title}
-          onAccessibilityEscape={closeUnlessLocked}
-          style={{
-            gap: CARD_GAP,
-            paddingHorizontal: SCREEN_PADDING,
-            paddingBottom: insets.bottom + SCREEN_PADDING,
-          }}
-        >
+      {/* The sheet starts to open once it has measured the scroll view. */}
+      <DeferredMount>
+        <BottomSheetScrollView keyboardShouldPersistTaps="handled">
           <View
-            style={{ flexDirection: 'row', alignItems: 'center', gap: 12, paddingHorizontal: 4 }}
+            role="dialog"
+            aria-modal
+            aria-label={title}
+            onAccessibilityEscape={closeUnlessLocked}
+            style={{
+              gap: CARD_GAP,
+              paddingHorizontal: SCREEN_PADDING,
+              paddingBottom: insets.bottom + SCREEN_PADDING,
+            }}
           >
-            <Column flex={1}>
-              <Text role="heading" variant="heading">
-                {title}
-              </Text>
-              {subtitle !== undefined && <SupportingText>{subtitle}</SupportingText>}
-            </Column>
-            {titleTrailing}
+            <View
+              style={{ flexDirection: 'row', alignItems: 'center', gap: 12, paddingHorizontal: 4 }}
+            >
+              <Column flex={1}>
+                <Text role="heading" variant="heading">
+                  {title}
+                </Text>
+                {subtitle !== undefined && <SupportingText>{subtitle}</SupportingText>}
+              </Column>
+              {titleTrailing}
+            </View>
+            <InsideSheetContext value>{children}</InsideSheetContext>
           </View>
-          <InsideSheetContext value>{children}</InsideSheetContext>
-        </View>
-      </BottomSheetScrollView>
+        </BottomSheetScrollView>
+      </DeferredMount>
     </BottomSheetModal>
   );
 }

@@ -3,6 +3,8 @@ import { useEffect, type PropsWithChildren } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { create } from 'zustand';
 
+import { DeferredMount } from './DeferredMount';
+
 const useSheetStore = create(() => ({ openCount: 0 }));
 
 /** Renders sheets above `children`. Android ignores `aria-modal`, so it hides them from TalkBack. */
@@ -29,7 +31,7 @@ export function useSheetRegistration() {
 export function SheetContainer({ children }: PropsWithChildren) {
   return (
     <View accessibilityViewIsModal style={styles.container}>
-      {children}
+      <DeferredMount>{children}</DeferredMount>
     </View>
   );
 }
