@@ -1,3 +1,5 @@
+import { useDeferredValue } from 'react';
+
 import type { Line } from './api/schema';
 import { useLines } from './queries/home';
 import { createUserStore } from './userStorage';
@@ -8,10 +10,13 @@ export function setActiveLine(lineId: string) {
   useActiveLineStore.setState({ lineId });
 }
 
-/** The selected line, or the first one. Undefined until the user has a line. */
+/**
+ * The selected line, or the first one. Undefined until the user has a line. A new selection is
+ * deferred, so that the tabs and all mounted screens render it together in interruptible tasks.
+ */
 export function useActiveLine(): Line | undefined {
   const lines = useLines();
-  const lineId = useActiveLineStore(state => state.lineId);
+  const lineId = useDeferredValue(useActiveLineStore(state => state.lineId));
   return findActiveLine(lines, lineId);
 }
 

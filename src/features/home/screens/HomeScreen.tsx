@@ -1,5 +1,3 @@
-import { useDeferredValue } from 'react';
-
 import { QueryContent } from '@/components/QueryContent';
 import { ScreenLayout } from '@/components/ScreenLayout';
 import { StaleBanner } from '@/components/StaleBanner';
@@ -19,9 +17,7 @@ import { UnitsCard } from '../components/UnitsCard';
 
 export function HomeScreen() {
   const homeQuery = useHomeQuery();
-  const activeLine = useActiveLine();
-  // Another line's cards render in interruptible tasks, after the tap that selected it.
-  const line = useDeferredValue(activeLine) ?? activeLine;
+  const line = useActiveLine();
   return (
     <ScreenLayout
       header={<HomeHeader line={line} isLoading={homeQuery.isPending} />}

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { useEffect } from 'react';
+import { useDeferredValue, useEffect, useState } from 'react';
 
 import { Button } from '@/components/Button';
 import { formatLineTypes } from '@/components/lines/lineLabels';
@@ -28,9 +28,16 @@ export function LineSwitchHost() {
 }
 
 function SwitchLineSheet({ actionKey, lines }: { actionKey: ActionKey; lines: Line[] }) {
+  const [hasSwitched, setHasSwitched] = useState(false);
+  // The action's route may be a tab, which exists only after the new line's deferred render.
+  const isLineRendered = useDeferredValue(hasSwitched);
+  useEffect(() => {
+    if (isLineRendered) closeAndOpenAction(actionKey);
+  }, [isLineRendered, actionKey]);
+
   function switchLine(line: Line) {
     setActiveLine(line.id);
-    closeAndOpenAction(actionKey);
+    setHasSwitched(true);
   }
 
   return (

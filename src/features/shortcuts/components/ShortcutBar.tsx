@@ -1,5 +1,4 @@
 import Plus from 'lucide-react-native/icons/plus';
-import { useDeferredValue } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
@@ -19,7 +18,7 @@ import { getColumnCount } from '../barLayout';
 import { useShortcutKeys } from '../hooks/useShortcutKeys';
 
 export function ShortcutBar() {
-  const actionKeys = useDeferredValue(useShortcutKeys());
+  const actionKeys = useShortcutKeys();
   const openAction = useOpenAction();
   const { width, fontScale } = useWindowDimensions();
   const labels = actionKeys.map(key => t(`actions.${key}.label`));
