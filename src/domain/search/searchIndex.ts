@@ -20,8 +20,8 @@ export interface SearchIndex {
 
 type IndexedFields = Record<'id' | 'title' | 'alias' | 'body', string>;
 
-const SYNONYMS_PER_TASK = 400;
-const DOCUMENTS_PER_TASK = 16;
+const SYNONYMS_PER_TASK = 200;
+const DOCUMENTS_PER_TASK = 6;
 // A mention in a body text says little about how common a topic is.
 const BODY_FREQUENCY = 0.1;
 const TERM_CLASS_WEIGHTS = { topic: 1, literal: 0.9, qualifier: 0.65, number: 0.5 };

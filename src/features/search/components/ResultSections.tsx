@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 
 import { Button } from '@/components/Button';
+import { useHasMounted } from '@/components/DeferredMount';
 import { LinkButton } from '@/components/LinkButton';
 import { ListSection } from '@/components/ListSection';
 import { t } from '@/i18n';
@@ -27,12 +28,14 @@ export function ResultOverview({
   renderRow,
   onSelectScope,
 }: ResultOverviewProps) {
+  // The later groups are behind the keyboard, so the first results do not wait for them.
+  const mountedGroups = useHasMounted() ? groups : groups.slice(0, 1);
   return (
     <>
       {bestResult && (
         <ListSection title={t('search.bestMatch')}>{renderRow(bestResult)}</ListSection>
       )}
-      {groups.map(({ kind, results }, index) => {
+      {mountedGroups.map(({ kind, results }, index) => {
         const others = results.filter(result => result !== bestResult);
         const rowCount = index === 0 ? FIRST_GROUP_ROW_COUNT : OTHER_GROUP_ROW_COUNT;
         if (others.length === 0) return null;

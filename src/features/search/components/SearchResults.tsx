@@ -79,9 +79,8 @@ export function SearchResults({ query, line, onChangeQuery }: SearchResultsProps
       )}
       {isEmpty && <NoResults query={query} suggestion={suggestion} onChangeQuery={onChangeQuery} />}
       {command && !scopedGroup && <CommandCard command={command} onOpen={finishSearch} />}
-      {scopedGroup ? (
-        <ScopedResults key={scope} group={scopedGroup} renderRow={renderRow} />
-      ) : (
+      {scopedGroup && <ScopedResults key={scope} group={scopedGroup} renderRow={renderRow} />}
+      {!scopedGroup && groups.length > 0 && (
         <ResultOverview
           bestResult={command ? undefined : results[0]}
           groups={groups}

@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useDeferredValue, useEffect } from 'react';
 import { create } from 'zustand';
 import { shallow } from 'zustand/shallow';
 
@@ -26,7 +26,8 @@ export function useSearchIndex() {
   const offers = useOffersQuery();
   const faqs = useFaqsQuery();
   const stores = useStoresQuery();
-  const { index, indexedCatalog } = useIndexStore();
+  // A store update renders synchronously, and the index can arrive between two keystrokes.
+  const { index, indexedCatalog } = useDeferredValue(useIndexStore());
 
   const catalog = {
     services: services.data ?? NO_ITEMS,

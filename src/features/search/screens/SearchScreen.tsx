@@ -22,15 +22,8 @@ import { saveRecentSearch } from '../recentSearches';
 /** The route's `q` is the initial query, and its `offer` opens that offer over the results. */
 export function SearchScreen() {
   const params = useLocalSearchParams<{ q?: string; offer?: string }>();
-  const line = useActiveLine();
-  const homeQuery = useHomeQuery();
-  // Also starts to build the index before the first keystroke.
-  const { offers } = useSearchIndex().catalog;
   const [text, setText] = useState(String(params.q ?? ''));
   const query = useDeferredValue(text);
-  const reference = parseReference(query);
-  const isBlank = query.trim() === '';
-  const offer = offers.find(({ id }) => id === params.offer);
 
   const header = (
     <Row gap={8}>
@@ -49,17 +42,40 @@ export function SearchScreen() {
 
   return (
     <ScreenLayout header={header}>
+      <SearchContent query={query} offerId={params.offer} onChangeQuery={setText} />
+    </ScreenLayout>
+  );
+}
+
+interface SearchContentProps {
+  query: string;
+  offerId: string | undefined;
+  onChangeQuery: (query: string) => void;
+}
+
+/** Holds the screen's subscriptions, so that a keystroke's own task renders only the field. */
+function SearchContent({ query, offerId, onChangeQuery }: SearchContentProps) {
+  const line = useActiveLine();
+  const homeQuery = useHomeQuery();
+  // Also starts to build the index before the first keystroke.
+  const { offers } = useSearchIndex().catalog;
+  const reference = parseReference(query);
+  const isBlank = query.trim() === '';
+  const offer = offers.find(({ id }) => id === offerId);
+
+  return (
+    <>
       <StaleBanner query={homeQuery} />
       {isBlank && (
         <>
-          <RecentSearches onSelect={setText} />
+          <RecentSearches onSelect={onChangeQuery} />
           <LineSuggestions line={line} />
           <BrowseTiles lineType={line?.type} />
         </>
       )}
       {reference !== undefined && <ReferenceResult reference={reference} />}
       {!isBlank && !reference && (
-        <SearchResults query={query} line={line} onChangeQuery={setText} />
+        <SearchResults query={query} line={line} onChangeQuery={onChangeQuery} />
       )}
       {offer && line?.type === 'postpaid' && (
         <OfferSheet
@@ -68,6 +84,6 @@ export function SearchScreen() {
           onClose={() => router.setParams({ offer: undefined })}
         />
       )}
-    </ScreenLayout>
+    </>
   );
 }
