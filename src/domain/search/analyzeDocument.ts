@@ -25,14 +25,19 @@ export interface Topic {
   aliases: TermSequence[];
 }
 
-export function analyzeTopics(lexicon: Lexicon): Topic[] {
-  return Object.entries(TOPIC_ALIASES).flatMap(([kind, topics]) =>
-    Object.entries(topics).map(([condition, aliases]) => ({
-      kind,
-      condition: analyzeText(condition, lexicon),
-      aliases: aliases.split(',').map(alias => analyzeText(alias, lexicon)),
-    })),
-  );
+export const SOURCE_TOPICS = Object.entries(TOPIC_ALIASES).flatMap(([kind, topics]) =>
+  Object.entries(topics).map(([condition, aliases]) => ({ kind, condition, aliases })),
+);
+
+export function analyzeTopic(
+  { kind, condition, aliases }: (typeof SOURCE_TOPICS)[number],
+  lexicon: Lexicon,
+): Topic {
+  return {
+    kind,
+    condition: analyzeText(condition, lexicon),
+    aliases: aliases.split(',').map(alias => analyzeText(alias, lexicon)),
+  };
 }
 
 /** Converts a document's texts to terms, and adds their words to `lexicon`. */

@@ -1,6 +1,12 @@
 import MiniSearch from 'minisearch';
 
-import { analyzeDocument, analyzeTopics, type AnalyzedDocument } from './analyzeDocument';
+import {
+  analyzeDocument,
+  analyzeTopic,
+  SOURCE_TOPICS,
+  type AnalyzedDocument,
+  type Topic,
+} from './analyzeDocument';
 import { Lexicon } from './lexicon';
 import { normalizeSearchText, splitWords } from './normalizeSearchText';
 import type { SearchDocument } from './searchDocuments';
@@ -21,6 +27,7 @@ export interface SearchIndex {
 type IndexedFields = Record<'id' | 'title' | 'alias' | 'body', string>;
 
 const SYNONYMS_PER_TASK = 200;
+const TOPICS_PER_TASK = 20;
 const DOCUMENTS_PER_TASK = 6;
 // A mention in a body text says little about how common a topic is.
 const BODY_FREQUENCY = 0.1;
@@ -30,7 +37,10 @@ const TERM_CLASS_WEIGHTS = { topic: 1, literal: 0.9, qualifier: 0.65, number: 0.
 export async function buildSearchIndex(sourceDocuments: SearchDocument[]): Promise<SearchIndex> {
   const spellings = new Map<string, string>();
   const lexicon = await buildLexicon(spellings);
-  const topics = analyzeTopics(lexicon);
+  const topics: Topic[] = [];
+  await processInTasks(SOURCE_TOPICS, TOPICS_PER_TASK, topic =>
+    topics.push(analyzeTopic(topic, lexicon)),
+  );
   const documents = new Map<string, AnalyzedDocument>();
   const engine = new MiniSearch<IndexedFields>({
     fields: ['title', 'alias', 'body'],
