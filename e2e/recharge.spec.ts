@@ -62,6 +62,20 @@ test('closing the card page cancels the payment', async ({ page }) => {
   ).toBeVisible();
 });
 
+test('a payer can switch to the app during 3-D Secure and then finish', async ({ page }) => {
+  await openSignedIn(page, await createSubscriber([{}], []), '/recharge');
+  await payDefaultRecharge(page);
+  await submitCardPage(page, TEST_CARDS.threeDSecure);
+  const approveButton = getCardPage(page).getByRole('button', { name: 'Approve' });
+  await approveButton.waitFor();
+
+  await tapButton(page, 'Switch to Sila');
+  await tapButton(page, 'Open the card page');
+  await approveButton.click();
+
+  await expect(getVisibleText(page, SUCCESS_TITLE)).toBeVisible();
+});
+
 test('a declined card shows its reason and offers another method', async ({ page }) => {
   await openSignedIn(page, await createSubscriber([{}], [TEST_CARDS.declined]), '/recharge');
   await payDefaultRecharge(page);

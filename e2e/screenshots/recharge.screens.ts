@@ -59,6 +59,8 @@ test('decline and card page', async ({ page }) => {
   await confirmPayment(page, 5000);
   await getCardPage(page).locator('form').waitFor();
   await captureScreen(page, 'card-page');
+  await tapButton(page, 'Switch to Sila');
+  await captureScreen(page, 'result-card-page-interrupted', { isMainScreen: true });
 });
 
 test('pending', async ({ page }) => {

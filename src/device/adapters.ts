@@ -28,9 +28,15 @@ export interface DeviceAdapters {
   WebView: WebViewComponent;
 }
 
+/**
+ * `completed`: the page redirected to the app. `dismissed`: the user closed it. `interrupted`: the
+ * app is in the foreground again and the page may still be open, so its charge must stay pending.
+ */
+export type CardPageOutcome = 'completed' | 'dismissed' | 'interrupted';
+
 export interface CardPage {
-  /** Shows the gateway's page until it returns to the app or the user closes it. */
-  openPage(url: string): Promise<'completed' | 'dismissed'>;
+  /** Shows the gateway's page until the user is back in the app. */
+  openPage(url: string): Promise<CardPageOutcome>;
 }
 
 export interface ContactPicker {

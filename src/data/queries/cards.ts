@@ -16,14 +16,18 @@ export function useCardsQuery() {
   });
 }
 
-/** Opens the gateway's card page. The server reports the result however the page was closed. */
+/**
+ * Opens the gateway's card page. Completion cancels an unfinished setup, so an interrupted one is
+ * left to the server, which polls it and saves its card.
+ */
 export function useAddCardMutation() {
   const { cardPage } = useDevice();
   return useMutation({
     async mutationFn() {
-      const { id, actionUrl } = await callApi('post', '/v1/card-setups');
-      if (actionUrl) await cardPage.openPage(actionUrl);
-      return callApi('post', '/v1/card-setups/{id}/completion', { id });
+      const setup = await callApi('post', '/v1/card-setups');
+      const pageOutcome = setup.actionUrl && (await cardPage.openPage(setup.actionUrl));
+      if (pageOutcome === 'interrupted') return setup;
+      return callApi('post', '/v1/card-setups/{id}/completion', { id: setup.id });
     },
     onSuccess: refreshCards,
   });

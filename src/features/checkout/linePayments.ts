@@ -21,8 +21,8 @@ export interface LinePaymentResult {
 type SendOutcome = Pick<LinePaymentResult, 'attempt' | 'refusalMessage'> & { stopsBatch?: boolean };
 
 /**
- * Sends the payments in sequence, because only one card page can be open. A closed card page or a
- * lost response leaves the remaining payments unsent.
+ * Sends the payments in sequence, because only one card page can be open. An unfinished card page
+ * or a lost response leaves the remaining payments unsent.
  */
 export async function sendLinePayments(payments: LinePayment[], cardPage: CardPage) {
   const results: LinePaymentResult[] = [];
@@ -49,9 +49,11 @@ async function sendLinePayment(
   try {
     const { id, actionUrl } = await sendPayment(attempt);
     isAccepted = true;
-    const isDismissed = !!actionUrl && (await cardPage.openPage(actionUrl)) === 'dismissed';
-    if (isDismissed) await cancelPayment(attempt.idempotencyKey, id);
-    return { attempt, stopsBatch: isDismissed };
+    if (!actionUrl) return { attempt };
+
+    const pageOutcome = await cardPage.openPage(actionUrl);
+    if (pageOutcome === 'dismissed') await cancelPayment(attempt.idempotencyKey, id);
+    return { attempt, stopsBatch: pageOutcome !== 'completed' };
   } catch (error) {
     if (!isAccepted && isRefusal(error)) return { refusalMessage: describeError(error) };
     return { attempt, stopsBatch: true };

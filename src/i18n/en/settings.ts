@@ -27,6 +27,7 @@ export const settings = {
     add: 'Add card',
     added: 'Card saved',
     setupPending: 'Your bank is still checking the card. It will show here once it is approved.',
+    setupUnfinished: 'The card will show here once you finish on the card page.',
     setupFailed: "The card wasn't saved.",
     securityNote:
       "You enter cards on the bank's secure page. Sila never sees the full number, and adding a card costs nothing.",

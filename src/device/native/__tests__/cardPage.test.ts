@@ -2,12 +2,16 @@ import { openAuthSessionAsync, type WebBrowserAuthSessionResult } from 'expo-web
 
 import { cardPage } from '../cardPage';
 
-jest.mock('expo-web-browser', () => ({ openAuthSessionAsync: jest.fn() }));
+jest.mock('expo-web-browser', () => ({
+  ...jest.requireActual('expo-web-browser'),
+  openAuthSessionAsync: jest.fn(),
+}));
 
 it.each([
   ['success', 'completed'],
   ['cancel', 'dismissed'],
-  ['dismiss', 'dismissed'],
+  ['dismiss', 'interrupted'],
+  ['locked', 'interrupted'],
 ])('reports the browser result %s as %s', async (type, expected) => {
   jest.mocked(openAuthSessionAsync).mockResolvedValue({ type } as WebBrowserAuthSessionResult);
 

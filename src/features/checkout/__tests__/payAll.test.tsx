@@ -1,6 +1,7 @@
 import { fireEvent, screen } from 'expo-router/testing-library';
 
 import { usePaymentAttemptStore } from '@/data/paymentAttempts';
+import { requireCardPage } from '@test/cardPage';
 import type { FakeServer } from '@test/fakeServer';
 import { buildBilledLine, createBillsServer } from '@test/invoiceRecords';
 import { buildTransaction } from '@test/records';
@@ -68,18 +69,24 @@ it('sends no second payment for a line with an unfinished attempt', async () => 
 });
 
 it('cancels the payment and stops when the card page is closed', async () => {
-  const { server, device } = await openPayAll();
-  const pending = buildTransaction({ status: 'pending', actionUrl: 'https://cards.example/1' });
-  server.setResponse('post', '/v1/transactions', () => pending);
-  server.setResponse('post', '/v1/transactions/{id}/cancellation', () =>
-    buildTransaction({ status: 'failed' }),
-  );
-  jest.mocked(device.cardPage.openPage).mockResolvedValue('dismissed');
+  const app = await openPayAll();
+  requireCardPage(app, 'dismissed');
 
   await pressButton(CONFIRM);
 
-  expect(server.listRequests('post', '/v1/transactions/{id}/cancellation')).toHaveLength(1);
-  expect(listPaidLineIds(server)).toEqual(['line-1']);
+  expect(app.server.listRequests('post', '/v1/transactions/{id}/cancellation')).toHaveLength(1);
+  expect(listPaidLineIds(app.server)).toEqual(['line-1']);
+});
+
+it('keeps the payment pending and stops when the card page is interrupted', async () => {
+  const app = await openPayAll();
+  requireCardPage(app, 'interrupted');
+
+  await pressButton(CONFIRM);
+
+  expect(screen.getByText('Finish on the card page')).toBeVisible();
+  expect(app.server.listRequests('post', '/v1/transactions/{id}/cancellation')).toEqual([]);
+  expect(listPaidLineIds(app.server)).toEqual(['line-1']);
 });
 
 it('says "We\'ll notify you" for a line that is still pending after 60 s', async () => {

@@ -15,7 +15,10 @@ interface CardActionResultProps {
   actionUrl: string;
 }
 
-/** Opens the gateway's page for a new card or 3-D Secure. Closing the page cancels the payment. */
+/**
+ * Opens the gateway's page for a new card or 3-D Secure. A dismissed page cancels the payment.
+ * After an interruption the payment stays pending, and the payer can reopen the page or cancel.
+ */
 export function CardActionResult({
   idempotencyKey,
   transaction,

@@ -121,6 +121,8 @@ function describeProgress(
   if (transaction.status === 'succeeded') {
     return { label: t('bills.statuses.paid'), tone, message: isolateLtr(transaction.reference) };
   }
+  const label = t('transactions.statuses.pending');
+  if (transaction.actionUrl) return { label, tone, message: t('checkout.actionTitle') };
   const message = t(hasTimedOut ? 'checkout.notifyTitle' : 'checkout.pendingTitle');
-  return { label: t('transactions.statuses.pending'), tone, message };
+  return { label, tone, message };
 }

@@ -1,5 +1,6 @@
 import { screen } from 'expo-router/testing-library';
 
+import { CARD_PAGE_URL } from '@test/cardPage';
 import { FakeServer } from '@test/fakeServer';
 import { SAVED_CARD } from '@test/records';
 import { pressButton, pressControl, renderApp, typeText } from '@test/renderApp';
@@ -51,6 +52,21 @@ describe('saved cards', () => {
     await pressButton('Add card');
 
     expect(screen.getByText("The card wasn't saved. Your bank declined the card.")).toBeVisible();
+  });
+
+  it('leaves the setup pending when the card page is interrupted', async () => {
+    const { server, device } = await renderApp({ path: '/settings/cards' });
+    server.setResponse('post', '/v1/card-setups', () => ({
+      id: 'setup-1',
+      status: 'pending',
+      actionUrl: CARD_PAGE_URL,
+    }));
+    jest.mocked(device.cardPage.openPage).mockResolvedValue('interrupted');
+
+    await pressButton('Add card');
+
+    expect(screen.getByText(/once you finish on the card page/)).toBeOnTheScreen();
+    expect(server.listRequests('post', '/v1/card-setups/{id}/completion')).toEqual([]);
   });
 });
 

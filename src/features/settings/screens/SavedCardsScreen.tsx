@@ -73,7 +73,9 @@ export function SavedCardsScreen() {
   );
 }
 
-function announceSetup({ status }: CardSetup) {
+function announceSetup({ status, actionUrl }: CardSetup) {
   if (status === 'succeeded') showSnackbar(t('settings.cards.added'));
-  if (status === 'pending') showSnackbar(t('settings.cards.setupPending'));
+  if (status === 'pending') {
+    showSnackbar(t(actionUrl ? 'settings.cards.setupUnfinished' : 'settings.cards.setupPending'));
+  }
 }
