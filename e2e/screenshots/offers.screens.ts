@@ -21,6 +21,19 @@ test('offers', async ({ page }) => {
   await captureScreen(page, 'offer-detail');
 });
 
+test('offers and bills, opened by an action', async ({ page }) => {
+  await openSignedIn(page, await createSubscriber([POSTPAID_LINE, {}]), '/invoices');
+  await getVisibleText(page, t('bills.tabs.payments')).waitFor();
+  await captureScreen(page, 'bills-stacked');
+  await page.goto('/device-offers');
+  await getVisibleText(page, t('offers.viewInShop')).waitFor();
+  await captureScreen(page, 'offers-stacked');
+  await page.getByRole('button', { name: t('common.change') }).click();
+  await page.getByRole('dialog').getByRole('radio').last().click();
+  await getVisibleText(page, t('lines.unavailableTitle')).waitFor();
+  await captureScreen(page, 'offers-unavailable');
+});
+
 test('no offers', async ({ page }) => {
   await page.route('**/v1/catalog/offers', route => route.fulfill({ json: [] }));
   await openSignedIn(page, await createSubscriber([POSTPAID_LINE]), '/offers');

@@ -31,6 +31,7 @@ import type { LineType } from '@/domain/lines/lineType';
 export interface ActionDefinition {
   icon: LucideIcon;
   tone: Tone;
+  /** A stack screen, never a tab, so that Back returns to the screen that opened the action. */
   route: string;
   /** The line types that it applies to. Without them it needs no line. */
   lineTypes?: LineType[];
@@ -57,7 +58,7 @@ const definitions = {
     lineTypes: BILLED,
     requiresConnection: true,
   },
-  view_bills: { icon: ReceiptText, tone: 'info', route: '/bills', lineTypes: BILLED },
+  view_bills: { icon: ReceiptText, tone: 'info', route: '/invoices', lineTypes: BILLED },
   payment_history: { icon: History, tone: 'info', route: '/transactions' },
   export_statement: { icon: Download, tone: 'info', route: '/transactions?sheet=statement' },
   renew_plan: {
@@ -80,7 +81,12 @@ const definitions = {
   switch_line: { icon: ArrowLeftRight, tone: 'primary', route: '/lines' },
   view_lines: { icon: CardSim, tone: 'primary', route: '/lines' },
   open_shop: { icon: ShoppingBag, tone: 'accent', route: '/shop' },
-  view_offers: { icon: BadgePercent, tone: 'accent', route: '/offers', lineTypes: ['postpaid'] },
+  view_offers: {
+    icon: BadgePercent,
+    tone: 'accent',
+    route: '/device-offers',
+    lineTypes: ['postpaid'],
+  },
   find_store: { icon: MapPin, tone: 'primary', route: '/find-store' },
   saved_cards: { icon: CreditCard, tone: 'info', route: '/settings/cards' },
   voice_shortcuts: { icon: Mic, tone: 'accent', route: '/repeats' },

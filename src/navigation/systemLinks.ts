@@ -16,8 +16,8 @@ const PUBLIC_PATHS = [
 
 const ACCOUNT_PATHS = [
   /^\/(history|bills|offers|stores|more)$/,
-  /^\/(search|line|lines|add-line|recharge|pay-bill|services|gifts|shop)$/,
-  /^\/(transactions|shortcuts|repeats|notifications|settings)$/,
+  /^\/(search|line|lines|add-line|recharge|pay-bill|pay-all|services|gifts|shop)$/,
+  /^\/(transactions|invoices|device-offers|shortcuts|repeats|notifications|settings)$/,
   /^\/(transactions|invoices)\/[\w-]+$/,
   /^\/repeats\/[\w-]+\/run$/,
   /^\/settings\/(cards|notifications|devices)$/,

@@ -1,3 +1,3 @@
-import { BillsScreen } from '@/features/bills';
+import { BillsTabScreen } from '@/features/bills';
 
-export default BillsScreen;
+export default BillsTabScreen;

@@ -1,3 +1,3 @@
-import { OffersScreen } from '@/features/offers';
+import { OffersTabScreen } from '@/features/offers';
 
-export default OffersScreen;
+export default OffersTabScreen;

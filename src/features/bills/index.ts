@@ -1,5 +1,5 @@
 export { TotalDueCard } from './components/TotalDueCard';
-export { BillsScreen } from './screens/BillsScreen';
+export { BillsScreen, BillsTabScreen } from './screens/BillsScreen';
 export { InvoiceScreen } from './screens/InvoiceScreen';
 export { PayBillScreen } from './screens/PayBillScreen';
 export { describeInvoiceStatus } from './invoiceLabels';

@@ -1,2 +1,2 @@
 export { OfferSheet } from './components/OfferSheet';
-export { OffersScreen } from './screens/OffersScreen';
+export { OffersScreen, OffersTabScreen } from './screens/OffersScreen';

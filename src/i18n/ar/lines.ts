@@ -25,6 +25,7 @@ export const lines = {
   unlimited: 'بلا حدود',
   none: 'لا يوجد',
   title: 'خطوطك',
+  unavailableTitle: 'غير متاح على هذا الخط',
   lineCount: '{{used}} من {{max}}',
   switchLine: 'تبديل الخط. الخط الحالي: {{name}}',
   selected: 'الحالي',

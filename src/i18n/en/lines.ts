@@ -25,6 +25,7 @@ export const lines = {
   unlimited: 'Unlimited',
   none: 'None',
   title: 'Your lines',
+  unavailableTitle: 'Not available on this line',
   lineCount: '{{used}} of {{max}}',
   switchLine: 'Switch line. Selected: {{name}}',
   selected: 'Selected',

@@ -1,24 +1,48 @@
-import { screen } from 'expo-router/testing-library';
+import { router } from 'expo-router';
+import { act, screen } from 'expo-router/testing-library';
 
+import type { LineType } from '@/domain/lines/lineType';
 import { FakeServer } from '@test/fakeServer';
 import { buildHome, buildLine } from '@test/records';
-import { renderApp } from '@test/renderApp';
+import { advanceTime, pressButton, renderApp } from '@test/renderApp';
 import { ACTION_REGISTRY } from '../actions';
 
 const NOT_FOUND_TITLE = "This page isn't here";
 
+function renderWithLineType(path: string, type: LineType) {
+  const server = new FakeServer();
+  server.setResponse('get', '/v1/home', () => buildHome({ lines: [buildLine({ type })] }));
+  return renderApp({ server, path });
+}
+
 it.each(Object.entries(ACTION_REGISTRY))('%s leads to a real screen', async (_, action) => {
   const { route, lineTypes = ['prepaid'] } = action;
-  const server = new FakeServer();
-  server.setResponse('get', '/v1/home', () =>
-    buildHome({ lines: [buildLine({ type: lineTypes[0] })] }),
-  );
 
-  await renderApp({ server, path: route });
+  await renderWithLineType(route, lineTypes[0]!);
 
   expect(screen).toHavePathname(route.replace(/\?.*/, ''));
   expect(screen.queryByText(NOT_FOUND_TITLE)).toBeNull();
   expect(screen.queryByText('Something went wrong')).toBeNull();
+});
+
+describe.each(['view_bills', 'view_offers'] as const)('%s', actionKey => {
+  const { route } = ACTION_REGISTRY[actionKey];
+
+  it('goes back to the screen that opened it', async () => {
+    await renderWithLineType('/search', 'postpaid');
+    act(() => router.navigate(route));
+    await advanceTime();
+
+    await pressButton('Back');
+
+    expect(screen).toHavePathname('/search');
+  });
+
+  it('is unavailable on a prepaid line', async () => {
+    await renderWithLineType(route, 'prepaid');
+
+    expect(screen.getByText('Not available on this line')).toBeVisible();
+  });
 });
 
 it('shows the not-found screen for a route without a screen', async () => {

@@ -12,6 +12,7 @@ describe('getAllowedRoute', () => {
     ['sila://store/amman.01', '/store/amman.01'],
     ['sila://help/sim.puk', '/help/sim.puk'],
     ['sila://repeats/5f0c-77/run', '/repeats/5f0c-77/run'],
+    ['sila://pay-all', '/pay-all'],
     ['sila://action/renew_plan', '/line?sheet=renew'],
     ['/invoices/invoice-1?lineId=line-2', '/invoices/invoice-1?lineId=line-2'],
   ])('maps %s to %s', (link, expected) => {

@@ -12,8 +12,16 @@ import { useRouteLine } from '@/navigation/useRouteLine';
 import { InvoiceOverview } from '../components/InvoiceOverview';
 import { PaymentHistory } from '../components/PaymentHistory';
 
-/** The active line's invoices. The route's `tab=payments` shows its payment history. */
+export function BillsTabScreen() {
+  return <BillsView titleKind="tab" />;
+}
+
 export function BillsScreen() {
+  return <BillsView titleKind="back" />;
+}
+
+/** The active line's invoices. The route's `tab=payments` shows its payment history. */
+function BillsView({ titleKind }: { titleKind: 'tab' | 'back' }) {
   const line = useRouteLine();
   const params = useLocalSearchParams<{ tab?: string }>();
   const tab = params.tab === 'payments' ? 'payments' : 'invoices';
@@ -25,7 +33,7 @@ export function BillsScreen() {
       header={
         <>
           <TitleBar
-            kind="tab"
+            kind={titleKind}
             title={t('bills.title')}
             actions={
               <>

@@ -24,8 +24,16 @@ import { useRouteLine } from '@/navigation/useRouteLine';
 import { OfferCard } from '../components/OfferCard';
 import { OfferSheet } from '../components/OfferSheet';
 
-/** The tab exists only for a postpaid line. The route's `offer` opens that offer. */
+export function OffersTabScreen() {
+  return <OffersView titleKind="tab" />;
+}
+
 export function OffersScreen() {
+  return <OffersView titleKind="back" />;
+}
+
+/** The route's `offer` opens that offer. */
+function OffersView({ titleKind }: { titleKind: 'tab' | 'back' }) {
   const params = useLocalSearchParams<{ offer?: string }>();
   useRouteLine();
   const isOnline = useIsOnline();
@@ -41,7 +49,7 @@ export function OffersScreen() {
   const header = (
     <>
       <TitleBar
-        kind="tab"
+        kind={titleKind}
         title={t('shell.tabs.offers')}
         actions={<ToolbarButton icon={ShoppingBag} label={t('shop.title')} onPress={openShop} />}
       />
