@@ -8,14 +8,15 @@ import { LineAvatar } from './LineAvatar';
 import { getLineName } from './lineLabels';
 
 interface LineRadioListProps {
+  title?: string;
   lines: Line[];
   selectedLineId: string | undefined;
   onSelect: (line: Line) => void;
 }
 
-export function LineRadioList({ lines, selectedLineId, onSelect }: LineRadioListProps) {
+export function LineRadioList({ title, lines, selectedLineId, onSelect }: LineRadioListProps) {
   return (
-    <ListSection>
+    <ListSection title={title}>
       {lines.map(line => (
         <RadioItem
           key={line.id}

@@ -60,14 +60,16 @@ export function RechargeTarget({ msisdn, line, onChange }: RechargeTargetProps) 
       </ListSection>
       {isChoosing && (
         <Sheet title={t('recharge.chooseTarget')} onClose={() => setIsChoosing(false)}>
+          {/* The field is first, because the keyboard covers the end of a long sheet. */}
+          <OtherNumberForm onChoose={chooseNumber} />
           {lines.length > 0 && (
             <LineRadioList
+              title={t('lines.title')}
               lines={lines}
               selectedLineId={line?.id}
               onSelect={chosen => chooseNumber(chosen.msisdn)}
             />
           )}
-          <OtherNumberForm onChoose={chooseNumber} />
         </Sheet>
       )}
     </>
