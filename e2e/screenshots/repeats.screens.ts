@@ -3,6 +3,7 @@ import { callAppApi } from '../support/api';
 import { createSubscriberWithTwoBills } from '../support/bills';
 import { captureScreen } from '../support/captureScreen';
 import { createSubscriber } from '../support/control';
+import { createSubscriberWithHistory } from '../support/history';
 import { createTemplate } from '../support/shortcuts';
 import {
   fillField,
@@ -35,6 +36,13 @@ test('save as repeat', async ({ page }) => {
   await captureScreen(page, 'repeats-new', { isMainScreen: true });
   await fillField(page, t('repeats.phrase'), '');
   await captureScreen(page, 'repeats-new-invalid');
+});
+
+test('a transaction that cannot be repeated', async ({ page }) => {
+  const { subscriber, declinedRecharge } = await createSubscriberWithHistory();
+  await openSignedIn(page, subscriber, `/repeats/new?transactionId=${declinedRecharge.id}`);
+  await getVisibleText(page, t('repeats.notRepeatableTitle')).waitFor();
+  await captureScreen(page, 'repeats-not-repeatable');
 });
 
 test('repeats', async ({ page, context }) => {

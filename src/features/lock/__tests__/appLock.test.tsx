@@ -3,12 +3,14 @@ import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { AppState, type AppStateStatus } from 'react-native';
 
 import type { BiometricResult } from '@/device/biometrics';
-import { createFakeDevice } from '@test/fakeDevice';
+import {
+  BIOMETRIC_LOGIN_KEY,
+  createBiometricDevice,
+  enableBiometricLogin,
+} from '@test/biometricLogin';
 import { FakeServer } from '@test/fakeServer';
 import { buildHome } from '@test/records';
 import { advanceTime, pressButton, renderApp } from '@test/renderApp';
-
-const STORAGE_KEY = 'user:user-1:biometric-login';
 
 const appStateListeners = new Set<(state: AppStateStatus) => void>();
 jest.spyOn(AppState, 'addEventListener').mockImplementation((_, listener) => {
@@ -23,38 +25,28 @@ async function returnFromBackground(durationMs: number) {
   await advanceTime();
 }
 
-/** A phone with Face ID whose prompts give `results`, and are cancelled after that. */
-function createDevice(...results: (BiometricResult | Promise<BiometricResult>)[]) {
-  const device = createFakeDevice();
-  device.biometrics = {
-    getHardware: async () => ({ method: 'faceId', isEnrolled: true }),
-    showPrompt: jest.fn(async () => results.shift() ?? 'cancelled'),
-  };
-  return device;
-}
-
-async function launchLocked(options: Parameters<typeof renderApp>[0], attemptsRemaining = 3) {
-  const state = { isEnabled: true, isDecided: true, attemptsRemaining };
-  await AsyncStorage.setItem(STORAGE_KEY, JSON.stringify({ state, version: 0 }));
+async function launchLocked(options: Parameters<typeof renderApp>[0], attemptsRemaining?: number) {
+  await enableBiometricLogin(attemptsRemaining);
   return renderApp(options);
 }
 
 const queryLockScreen = () => screen.queryByText('Sila is locked');
 const queryOffer = () => screen.queryByText('Enable biometric login');
-const readStoredState = async () => JSON.parse((await AsyncStorage.getItem(STORAGE_KEY))!).state;
+const readStoredState = async () =>
+  JSON.parse((await AsyncStorage.getItem(BIOMETRIC_LOGIN_KEY))!).state;
 
 describe('the offer', () => {
   it('waits for the first line', async () => {
     const server = new FakeServer();
     server.setResponse('get', '/v1/home', () => buildHome({ lines: [] }));
 
-    await renderApp({ server, device: createDevice() });
+    await renderApp({ server, device: createBiometricDevice() });
 
     expect(queryOffer()).toBeNull();
   });
 
   it('enables biometric login after a successful prompt, without locking', async () => {
-    await renderApp({ device: createDevice('succeeded') });
+    await renderApp({ device: createBiometricDevice('succeeded') });
 
     await pressButton('Enable');
 
@@ -63,7 +55,7 @@ describe('the offer', () => {
   });
 
   it('stays open after a failed prompt', async () => {
-    await renderApp({ device: createDevice('failed') });
+    await renderApp({ device: createBiometricDevice('failed') });
 
     await pressButton('Enable');
 
@@ -71,7 +63,7 @@ describe('the offer', () => {
   });
 
   it('remembers a refusal', async () => {
-    await renderApp({ device: createDevice() });
+    await renderApp({ device: createBiometricDevice() });
 
     await pressButton('Not now');
 
@@ -82,7 +74,7 @@ describe('the offer', () => {
 
 describe('at launch', () => {
   it('hides the app from screen readers until it is unlocked', async () => {
-    await launchLocked({ device: createDevice('cancelled', 'succeeded') });
+    await launchLocked({ device: createBiometricDevice('cancelled', 'succeeded') });
     expect(screen.queryByText('My line')).toBeNull();
 
     await pressButton('Unlock with Face ID');
@@ -91,7 +83,7 @@ describe('at launch', () => {
   });
 
   it('does not repeat a cancelled prompt by itself', async () => {
-    const { device } = await launchLocked({ device: createDevice() });
+    const { device } = await launchLocked({ device: createBiometricDevice() });
 
     await returnFromBackground(120_000);
     await advanceTime(5000);
@@ -102,7 +94,7 @@ describe('at launch', () => {
   it('is not locked again by a prompt that sends the app to the background', async () => {
     let resolvePrompt = (_: BiometricResult) => {};
     const prompt = new Promise<BiometricResult>(resolve => (resolvePrompt = resolve));
-    await launchLocked({ device: createDevice(prompt) });
+    await launchLocked({ device: createBiometricDevice(prompt) });
     act(() => appStateListeners.forEach(listener => listener('background')));
     jest.setSystemTime(Date.now() + 120_000);
 
@@ -115,7 +107,7 @@ describe('at launch', () => {
 
   it('ends the session after three failed prompts', async () => {
     const { device, server } = await launchLocked({
-      device: createDevice('failed', 'failed', 'failed'),
+      device: createBiometricDevice('failed', 'failed', 'failed'),
     });
     await pressButton('Unlock with Face ID');
     expect(screen.getByText('Not recognized. 1 try left.')).toBeVisible();
@@ -128,7 +120,7 @@ describe('at launch', () => {
   });
 
   it('counts the failures of an earlier launch', async () => {
-    await launchLocked({ device: createDevice('failed') }, 1);
+    await launchLocked({ device: createBiometricDevice('failed') }, 1);
     await advanceTime();
 
     expect(screen).toHavePathname('/sign-in');
@@ -138,7 +130,7 @@ describe('at launch', () => {
     const server = new FakeServer();
     server.setNetworkFailure('delete', '/v1/session');
 
-    await launchLocked({ server, device: createDevice('unavailable') });
+    await launchLocked({ server, device: createBiometricDevice('unavailable') });
     await advanceTime();
 
     expect(screen).toHavePathname('/sign-in');
@@ -152,7 +144,7 @@ describe('after the background', () => {
     { durationMs: 60_000, isLocked: true },
     { durationMs: -1000, isLocked: true },
   ])('is locked after $durationMs ms: $isLocked', async ({ durationMs, isLocked }) => {
-    await launchLocked({ device: createDevice('succeeded') });
+    await launchLocked({ device: createBiometricDevice('succeeded') });
 
     await returnFromBackground(durationMs);
 
@@ -162,7 +154,7 @@ describe('after the background', () => {
   it('covers an open confirmation and restores it', async () => {
     await launchLocked({
       path: '/recharge',
-      device: createDevice('succeeded', 'cancelled', 'succeeded'),
+      device: createBiometricDevice('succeeded', 'cancelled', 'succeeded'),
     });
     await pressButton(/^Pay/);
     await returnFromBackground(60_000);
@@ -182,7 +174,10 @@ describe('the switch in Settings', () => {
   });
 
   it('stops hiding the app in the app switcher when it is turned off', async () => {
-    const { device } = await launchLocked({ path: '/settings', device: createDevice('succeeded') });
+    const { device } = await launchLocked({
+      path: '/settings',
+      device: createBiometricDevice('succeeded'),
+    });
     expect(device.appSwitcherPrivacy.setContentHidden).toHaveBeenLastCalledWith(true);
 
     fireEvent.press(screen.getByRole('switch', { name: 'Sign in with Face ID' }));

@@ -1,6 +1,6 @@
 import { screen } from 'expo-router/testing-library';
 
-import { SAVED_CARD } from '@test/records';
+import { buildTransaction, SAVED_CARD } from '@test/records';
 import { advanceTime, pressButton, renderApp, typeText } from '@test/renderApp';
 import { createTemplateServer } from '@test/templateRecords';
 
@@ -36,6 +36,18 @@ describe('the form', () => {
 
     expect(screen.getByText(expected)).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
+  });
+
+  it('is not offered for a transaction that cannot be repeated', async () => {
+    const server = createTemplateServer();
+    server.setResponse('get', '/v1/transactions/{id}', () =>
+      buildTransaction({ method: 'voucher', repeatable: false }),
+    );
+
+    await renderApp({ server, path: FORM_PATH });
+
+    expect(screen.getByText("This can't be repeated")).toBeVisible();
+    expect(screen.queryByLabelText('Phrase')).toBeNull();
   });
 
   it('changes the phrase of a transaction that is already saved', async () => {

@@ -1,10 +1,9 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { router } from 'expo-router';
 import { act, screen } from 'expo-router/testing-library';
 
 import type { Home } from '@/data/api/schema';
 import { resolveSystemLink } from '@/navigation/systemLinks';
-import { createFakeDevice } from '@test/fakeDevice';
+import { createBiometricDevice, enableBiometricLogin } from '@test/biometricLogin';
 import type { FakeServer } from '@test/fakeServer';
 import { buildBilledLine } from '@test/invoiceRecords';
 import { buildHome, buildLine, buildTransaction } from '@test/records';
@@ -21,13 +20,8 @@ async function launchWithLink(link: string, options: Parameters<typeof renderApp
 }
 
 async function launchLocked() {
-  const state = { isEnabled: true, isDecided: true, attemptsRemaining: 3 };
-  await AsyncStorage.setItem('user:user-1:biometric-login', JSON.stringify({ state, version: 0 }));
-  const device = createFakeDevice();
-  device.biometrics = {
-    getHardware: async () => ({ method: 'faceId', isEnrolled: true }),
-    showPrompt: jest.fn().mockResolvedValueOnce('cancelled').mockResolvedValue('succeeded'),
-  };
+  await enableBiometricLogin();
+  const device = createBiometricDevice('cancelled', 'succeeded');
   return launchWithLink(TEMPLATE_LINK, { device });
 }
 
