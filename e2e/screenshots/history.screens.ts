@@ -11,7 +11,7 @@ import {
   selectFilter,
 } from '../support/history';
 import { getVisibleText, openSignedIn, signIn, tapButton } from '../support/steps';
-import { test } from '../support/test';
+import { expect, test } from '../support/test';
 
 async function openSampleHistory(page: Page) {
   await page.goto('/');
@@ -57,8 +57,11 @@ test('history, scrolled and offline', async ({ page, context }) => {
   await page.getByRole('radio', { name: t('history.totals.fromBalanceFils') }).click();
   await context.setOffline(true);
   await captureScreen(page, 'history-offline');
-  await page.mouse.wheel(0, 5000);
-  await getVisibleText(page, t('history.olderFailed')).scrollIntoViewIfNeeded();
+  // The list renders its rows in batches, so one scroll may stop short of its end.
+  await expect(async () => {
+    await page.mouse.wheel(0, 5000);
+    await expect(getVisibleText(page, t('history.olderFailed'))).toBeInViewport({ timeout: 1000 });
+  }).toPass();
   await captureScreen(page, 'history-older-failed');
 });
 

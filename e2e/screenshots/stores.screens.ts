@@ -28,15 +28,25 @@ test('map, selection and detail', async ({ page }) => {
   await allowLocation(page);
   await openSignedIn(page, await createSubscriber([{}]), '/stores');
   await getVisibleText(page, t('stores.nearestFirst')).waitFor();
-  await captureScreen(page, 'stores', { isMainScreen: true });
+  await captureScreen(page, 'stores');
   await getStoreRows(page).first().click();
-  await captureScreen(page, 'stores-selected', { isMainScreen: true });
+  await captureScreen(page, 'stores-selected');
   await tapButton(page, t('stores.details'));
   await tapButton(page, t('stores.addFavorite'));
   await captureScreen(page, 'store-detail', { isMainScreen: true });
   await tapButton(page, t('stores.directions'));
   await expect(page.getByRole('link').last()).toBeInViewport();
   await captureScreen(page, 'store-directions');
+});
+
+// The map's sheet lags behind a resize, so the page starts at the small size.
+test('map on a small phone', async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 640 });
+  await allowLocation(page);
+  await openSignedIn(page, await createSubscriber([{}]), '/stores');
+  await getVisibleText(page, t('stores.nearestFirst')).waitFor();
+  await getStoreRows(page).first().click();
+  await captureScreen(page, 'stores-selected-320');
 });
 
 test('search and cluster', async ({ page }) => {
@@ -61,6 +71,8 @@ test('list and filters', async ({ page }) => {
   const sheet = page.getByRole('dialog');
   await sheet.getByRole('checkbox', { name: t('stores.facilities.device_repair') }).click();
   await sheet.getByRole('tab', { name: t('stores.filters.later') }).click();
+  // A click before the sheet has grown would scroll its container.
+  await expect(sheet.getByRole('button').last()).toBeInViewport({ ratio: 1 });
   await sheet.getByRole('radio').nth(1).click();
   await captureScreen(page, 'stores-filters', { isMainScreen: true });
   await sheet.getByRole('button').last().click();
