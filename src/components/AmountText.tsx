@@ -6,6 +6,9 @@ import { isolateLtr } from '@/domain/text/bidi';
 import { t } from '@/i18n';
 import { Text, type TextProps } from './Text';
 
+// The Latin font's bullet is square, which looks like a missing glyph at the size of a figure.
+const FIGURE_MASK = '●●●●';
+
 /** Returns a function that masks the figures in a text while the user hides amounts. */
 export function useAmountMask(): (text: string) => string {
   const areAmountsHidden = usePreferencesStore(state => state.areAmountsHidden);
@@ -20,8 +23,9 @@ interface AmountTextProps extends Omit<TextProps, 'children'> {
 
 /** An amount that obeys "hide amounts". */
 export function AmountText({ fils, isSigned, weight = 'semibold', ...textProps }: AmountTextProps) {
-  const maskAmounts = useAmountMask();
-  const text = maskAmounts(isSigned ? formatSignedFils(fils) : formatFils(fils));
+  const areAmountsHidden = usePreferencesStore(state => state.areAmountsHidden);
+  const figure = isSigned ? formatSignedFils(fils) : formatFils(fils);
+  const text = areAmountsHidden ? FIGURE_MASK : figure;
   return (
     <Text isNumeric weight={weight} {...textProps}>
       {isSigned || fils < 0 ? isolateLtr(text) : text}

@@ -9,6 +9,8 @@ import { useColors } from '@/design-system/useColors';
 import { Text } from './Text';
 import { TintedIcon } from './TintedIcon';
 
+const MIN_BUTTON_WIDTH = 168;
+
 interface IllustratedMessageProps {
   icon: LucideIcon;
   tone?: Tone;
@@ -45,11 +47,15 @@ export function EmptyState({
     <Column
       align="center"
       justify="center"
-      gap={16}
+      gap={20}
       style={{ flexGrow: 1, paddingTop: 24, paddingBottom: 48 }}
     >
       <IllustratedMessage {...messageProps} />
-      {children}
+      {!!children && (
+        <Column gap={8} style={{ minWidth: MIN_BUTTON_WIDTH }}>
+          {children}
+        </Column>
+      )}
     </Column>
   );
 }

@@ -73,7 +73,14 @@ export function TextField({
           {labelTrailing}
         </Row>
       )}
-      <View style={[styles.frame, isFocused && styles.focused, !!error && styles.invalid]}>
+      <View
+        style={[
+          styles.frame,
+          !!trailing && styles.frameWithTrailing,
+          isFocused && styles.focused,
+          !!error && styles.invalid,
+        ]}
+      >
         {icon && <Icon icon={icon} color="onSurfaceVariant" />}
         <Input
           {...inputProps}
@@ -104,12 +111,13 @@ const styles = StyleSheet.create(theme => ({
     alignItems: 'center',
     gap: 10,
     paddingStart: 14,
-    paddingEnd: 4,
+    paddingEnd: 14,
     borderWidth: 1.5,
     borderRadius: RADII.field,
     borderColor: theme.colors.outline,
     backgroundColor: theme.colors.surface,
   },
+  frameWithTrailing: { paddingEnd: 4 },
   focused: { borderColor: theme.colors.primary },
   invalid: { borderColor: theme.colors.error },
 }));

@@ -14,9 +14,17 @@ interface ToolbarButtonProps {
   color?: ColorName;
   /** Omits the round surface, for an icon inside a field, a row or a card. */
   isPlain?: boolean;
+  isDirectional?: boolean;
 }
 
-export function ToolbarButton({ icon, label, onPress, color, isPlain }: ToolbarButtonProps) {
+export function ToolbarButton({
+  icon,
+  label,
+  onPress,
+  color,
+  isPlain,
+  isDirectional,
+}: ToolbarButtonProps) {
   const colors = useColors();
   const surfaceStyle = {
     backgroundColor: colors.surface,
@@ -29,7 +37,11 @@ export function ToolbarButton({ icon, label, onPress, color, isPlain }: ToolbarB
       onPress={() => onPress()}
       style={{ ...BUTTON_STYLE, ...(!isPlain && surfaceStyle) }}
     >
-      <Icon icon={icon} color={color ?? (isPlain ? 'onSurfaceVariant' : 'onSurface')} />
+      <Icon
+        icon={icon}
+        color={color ?? (isPlain ? 'onSurfaceVariant' : 'onSurface')}
+        isDirectional={isDirectional}
+      />
     </Touchable>
   );
 }

@@ -71,6 +71,7 @@ it('shows no figure while amounts are hidden', async () => {
 
   act(() => void usePreferencesStore.setState({ areAmountsHidden: true }));
 
+  expect(screen.getAllByText('●●●●')).not.toHaveLength(0);
   expect(screen.queryByText(/\d\.\d{3}/)).toBeNull();
 });
 

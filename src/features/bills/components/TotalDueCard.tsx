@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 
-import { useAmountMask } from '@/components/AmountText';
+import { AmountText } from '@/components/AmountText';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { getLineName } from '@/components/lines/lineLabels';
@@ -12,7 +12,6 @@ import { useHasLargeText } from '@/design-system/useHasLargeText';
 import { sumField } from '@/domain/invoices/amounts';
 import { joinParts } from '@/domain/text/bidi';
 import { t } from '@/i18n';
-import { formatJod } from '@/i18n/quantities';
 
 interface TotalDueCardProps {
   /** Called before the payment screen opens. */
@@ -21,7 +20,6 @@ interface TotalDueCardProps {
 
 /** The amount due across all lines. It renders nothing for a single line, or when nothing is due. */
 export function TotalDueCard({ onNavigate }: TotalDueCardProps) {
-  const maskAmounts = useAmountMask();
   const hasLargeText = useHasLargeText();
   const lines = useLines();
   const dueLines = lines.filter(line => line.amountDueFils > 0);
@@ -45,7 +43,12 @@ export function TotalDueCard({ onNavigate }: TotalDueCardProps) {
           <SupportingText>{joinParts(t('bills.totalDue'), scope)}</SupportingText>
           <Row wrap style={{ columnGap: 8 }}>
             <Text variant="title">
-              {maskAmounts(formatJod(sumField(dueLines, 'amountDueFils')))}
+              <AmountText
+                fils={sumField(dueLines, 'amountDueFils')}
+                variant="title"
+                weight="bold"
+              />
+              {`\u00a0${t('common.jod')}`}
             </Text>
             {isOverdue && <StatusTag tone="error" label={t('home.overdue')} />}
             {!isOverdue && dueLines.some(line => line.partPaid) && (

@@ -42,7 +42,7 @@ export function SummaryCard({ filter, today }: { filter: TransactionFilter; toda
   const hasChart = !filter.search && (!summary || MEASURES.some(measure => summary[measure] > 0));
   return (
     <Card>
-      <Row wrap gap={8} align="flex-start">
+      <Row wrap align="flex-start" style={{ columnGap: 16, rowGap: 8 }}>
         {MEASURES.map(measure => (
           <Total key={measure} label={t(`history.totals.${measure}`)}>
             {summary && <AmountText fils={summary[measure]} variant="title" weight="bold" />}

@@ -24,7 +24,7 @@ export function LinkLockNotice({ lock, onExpire }: { lock: LinkLock; onExpire: (
       title={t('lines.lockedTitle')}
       message={t('lines.lockedMessage')}
     >
-      <Text role="timer" variant="figure" isNumeric>
+      <Text role="timer" variant="figure" isNumeric isCentered>
         {formatCountdown(remainingSeconds)}
       </Text>
     </EmptyState>

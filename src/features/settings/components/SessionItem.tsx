@@ -33,6 +33,7 @@ export function SessionItem({ session }: { session: Session }) {
         trailing={
           <ToolbarButton
             icon={LogOut}
+            isDirectional
             color="error"
             label={t('settings.devices.signOutLabel', { name })}
             onPress={() => setIsConfirming(true)}
