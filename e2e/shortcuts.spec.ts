@@ -57,9 +57,7 @@ test('an edit on another phone reaches the bar', async ({ page }) => {
   await expect(getShortcutButtons(page)).toHaveText(['Stores']);
 });
 
-test('a shortcut for a postpaid line switches to that line and opens its screen', async ({
-  page,
-}) => {
+test('a shortcut for a postpaid line switches to that line and opens its tab', async ({ page }) => {
   const subscriber = await createSubscriber([{}, WORK_LINE]);
   await setShortcuts(subscriber, ['view_bills']);
   await openSignedIn(page, subscriber);
@@ -67,5 +65,5 @@ test('a shortcut for a postpaid line switches to that line and opens its screen'
   await tapButton(page, 'Bills');
   await page.getByRole('radio', { name: 'Work' }).click();
 
-  await expect(page.getByRole('heading', { name: 'Bills' })).toBeVisible();
+  await expect(page.getByRole('tab', { name: 'Bills', selected: true })).toBeVisible();
 });

@@ -31,8 +31,10 @@ import type { LineType } from '@/domain/lines/lineType';
 export interface ActionDefinition {
   icon: LucideIcon;
   tone: Tone;
-  /** A stack screen, never a tab, so that Back returns to the screen that opened the action. */
+  /** A stack screen, so that Back returns to the screen that opened the action. */
   route: string;
+  /** The same screen as a tab. It opens instead of `route` when the user is on a tab. */
+  tabRoute?: string;
   /** The line types that it applies to. Without them it needs no line. */
   lineTypes?: LineType[];
   /** Offline, it says "No connection" instead of opening. */
@@ -58,7 +60,13 @@ const definitions = {
     lineTypes: BILLED,
     requiresConnection: true,
   },
-  view_bills: { icon: ReceiptText, tone: 'info', route: '/invoices', lineTypes: BILLED },
+  view_bills: {
+    icon: ReceiptText,
+    tone: 'info',
+    route: '/invoices',
+    tabRoute: '/bills',
+    lineTypes: BILLED,
+  },
   payment_history: { icon: History, tone: 'info', route: '/transactions' },
   export_statement: { icon: Download, tone: 'info', route: '/transactions?sheet=statement' },
   renew_plan: {
@@ -85,6 +93,7 @@ const definitions = {
     icon: BadgePercent,
     tone: 'accent',
     route: '/device-offers',
+    tabRoute: '/offers',
     lineTypes: ['postpaid'],
   },
   find_store: { icon: MapPin, tone: 'primary', route: '/find-store' },

@@ -17,6 +17,12 @@ export function closeLineSwitch() {
   useLineSwitchStore.setState({ actionKey: null });
 }
 
+export function navigateToAction(actionKey: ActionKey) {
+  const { route, tabRoute } = ACTION_REGISTRY[actionKey];
+  const isOnTab = !router.canDismiss();
+  router.navigate(tabRoute && isOnTab ? tabRoute : route);
+}
+
 /** Returns a function that opens an action, or offers another line when it needs one. */
 export function useOpenAction(): (key: ActionKey) => void {
   const isOnline = useIsOnline();
@@ -27,6 +33,6 @@ export function useOpenAction(): (key: ActionKey) => void {
 
     if (action.requiresConnection && !isOnline) showOfflineSnackbar();
     else if (needsOtherLine) useLineSwitchStore.setState({ actionKey });
-    else router.navigate(action.route);
+    else navigateToAction(actionKey);
   };
 }

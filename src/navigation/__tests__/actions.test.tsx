@@ -6,6 +6,7 @@ import { FakeServer } from '@test/fakeServer';
 import { buildHome, buildLine } from '@test/records';
 import { advanceTime, pressButton, renderApp } from '@test/renderApp';
 import { ACTION_REGISTRY } from '../actions';
+import { navigateToAction } from '../useOpenAction';
 
 const NOT_FOUND_TITLE = "This page isn't here";
 
@@ -26,11 +27,22 @@ it.each(Object.entries(ACTION_REGISTRY))('%s leads to a real screen', async (_, 
 });
 
 describe.each(['view_bills', 'view_offers'] as const)('%s', actionKey => {
-  const { route } = ACTION_REGISTRY[actionKey];
+  const { route, tabRoute } = ACTION_REGISTRY[actionKey];
+
+  it('switches to its tab from another tab', async () => {
+    await renderWithLineType('/', 'postpaid');
+
+    act(() => navigateToAction(actionKey));
+    await advanceTime();
+
+    expect(screen).toHavePathname(tabRoute!);
+  });
 
   it('goes back to the screen that opened it', async () => {
-    await renderWithLineType('/search', 'postpaid');
-    act(() => router.navigate(route));
+    await renderWithLineType('/', 'postpaid');
+    act(() => router.navigate('/search'));
+    await advanceTime();
+    act(() => navigateToAction(actionKey));
     await advanceTime();
 
     await pressButton('Back');

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { useDeferredValue, useEffect, useState } from 'react';
 
 import { Button } from '@/components/Button';
@@ -10,7 +9,7 @@ import type { Line } from '@/data/api/schema';
 import { useLines } from '@/data/queries/home';
 import { t } from '@/i18n';
 import { ACTION_REGISTRY, appliesToLineType, type ActionKey } from '@/navigation/actions';
-import { closeLineSwitch, useLineSwitchStore } from '@/navigation/useOpenAction';
+import { closeLineSwitch, navigateToAction, useLineSwitchStore } from '@/navigation/useOpenAction';
 
 /** Shows the choice of line that `useOpenAction` asks for. It is mounted while a user is signed in. */
 export function LineSwitchHost() {
@@ -68,5 +67,5 @@ function AddLineSheet({ actionKey }: { actionKey: ActionKey }) {
 
 function closeAndOpenAction(actionKey: ActionKey) {
   closeLineSwitch();
-  router.navigate(ACTION_REGISTRY[actionKey].route);
+  navigateToAction(actionKey);
 }
