@@ -6,13 +6,13 @@ import { isolateLtr } from '@/domain/text/bidi';
 import { t } from '@/i18n';
 import { Text, type TextProps } from './Text';
 
-// The Latin font's bullet is square, which looks like a missing glyph at the size of a figure.
+// The Latin font's bullet is square, which looks like a missing glyph.
 const FIGURE_MASK = '●●●●';
 
 /** Returns a function that masks the figures in a text while the user hides amounts. */
 export function useAmountMask(): (text: string) => string {
   const areAmountsHidden = usePreferencesStore(state => state.areAmountsHidden);
-  return text => (areAmountsHidden ? text.replace(/[+−]?\d[\d,]*\.\d{3}/g, '••••') : text);
+  return text => (areAmountsHidden ? text.replace(/[+−]?\d[\d,]*\.\d{3}/g, FIGURE_MASK) : text);
 }
 
 interface AmountTextProps extends Omit<TextProps, 'children'> {

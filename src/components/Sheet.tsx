@@ -37,7 +37,7 @@ export function Sheet({ title, subtitle, titleTrailing, isLocked, onClose, child
   const modalRef = useRef<BottomSheetModal>(null);
   const insets = useSafeAreaInsets();
   const { height } = useWindowDimensions();
-  useSheetRegistration();
+  const { isHidden } = useSheetRegistration();
 
   useEffect(() => {
     const modal = modalRef.current;
@@ -62,7 +62,9 @@ export function Sheet({ title, subtitle, titleTrailing, isLocked, onClose, child
       maxDynamicContentSize={height - insets.top - SCREEN_PADDING}
       enablePanDownToClose={!isLocked}
       keyboardBlurBehavior="restore"
-      backdropComponent={props => <Backdrop {...props} isLocked={isLocked} />}
+      backdropComponent={props => (
+        <Backdrop {...props} isLocked={isLocked} accessible={!isHidden} />
+      )}
       containerComponent={SheetContainer}
       backgroundComponent={SheetBackground}
       handleComponent={SheetHandle}
@@ -75,6 +77,7 @@ export function Sheet({ title, subtitle, titleTrailing, isLocked, onClose, child
           <View
             role="dialog"
             aria-modal
+            aria-hidden={isHidden}
             aria-label={title}
             onAccessibilityEscape={closeUnlessLocked}
             style={{
@@ -105,7 +108,7 @@ export function Sheet({ title, subtitle, titleTrailing, isLocked, onClose, child
 function Backdrop({
   isLocked,
   ...backdropProps
-}: BottomSheetBackdropProps & { isLocked?: boolean }) {
+}: BottomSheetBackdropProps & { isLocked?: boolean; accessible: boolean }) {
   return (
     <BottomSheetBackdrop
       {...backdropProps}

@@ -38,7 +38,8 @@ export function useSearchIndex() {
   useEffect(() => requestIndex(catalog));
 
   const queries = [services, offers, faqs, stores];
-  const failedQueries = queries.filter(query => query.isLoadingError);
+  // Unlike isLoadingError, this stays true during a retry, so that the banner does not flicker.
+  const failedQueries = queries.filter(query => !query.data && query.errorUpdateCount > 0);
   return {
     index,
     catalog,
