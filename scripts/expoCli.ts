@@ -1,4 +1,5 @@
 import { execFileSync } from 'node:child_process';
+import { availableParallelism } from 'node:os';
 
 /** The project uses no Expo service, so the CLI never needs the internet. */
 export const EXPO_ENVIRONMENT = {
@@ -13,4 +14,9 @@ export function runExpo(args: string[], environment: Record<string, string> = {}
     stdio: 'inherit',
     env: { ...process.env, ...EXPO_ENVIRONMENT, ...environment },
   });
+}
+
+/** Runs `expo export` on every core. Metro's default uses only one of two. */
+export function exportBundles(args: string[], environment: Record<string, string> = {}) {
+  runExpo(['export', '--max-workers', String(availableParallelism()), ...args], environment);
 }

@@ -1,5 +1,5 @@
 // Exports the production bundles and generates the native projects, without a platform SDK.
-import { runExpo } from '../expoCli';
+import { exportBundles } from '../expoCli';
 import { checkBundles } from './checkBundles';
 import { checkMapTiles } from './checkMapTiles';
 import { checkPermissions } from './checkPermissions';
@@ -16,7 +16,7 @@ checkPermissions();
 checkMapTiles();
 checkVoiceShortcuts();
 
-runExpo(['export', '-p', 'ios', '-p', 'android', '--source-maps', ...bytecodeFlags], environment);
+exportBundles(['-p', 'ios', '-p', 'android', '--source-maps', ...bytecodeFlags], environment);
 checkBundles();
 
 console.log('The native projects and bundles passed their checks.');

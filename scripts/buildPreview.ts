@@ -1,0 +1,3 @@
+import { exportBundles } from './expoCli';
+
+exportBundles(['-p', 'web', 'dev/preview']);

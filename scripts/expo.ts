@@ -1,3 +1,0 @@
-import { runExpo } from './expoCli';
-
-runExpo(process.argv.slice(2));
