@@ -32,11 +32,14 @@ JOIN subscriptions s ON s.id = l.subscription_id
 WHERE l.user_id = $1;
 
 -- name: ListAppliedInvoices :many
--- The join with lines hides the invoices of an unlinked number. A refund's entries are negative.
-SELECT i.id, i.number, i.period_start, abs(sum(e.amount_fils))::bigint AS applied_fils
-FROM ledger_entries e
-JOIN invoices i ON i.id = e.invoice_id
-JOIN lines l ON l.subscription_id = i.subscription_id AND l.user_id = @user_id
-WHERE e.transaction_id = @transaction_id
-GROUP BY i.id
+-- The check of lines hides the invoices of an unlinked number. A refund's entries are negative.
+-- With plain joins, the plan for a large database starts from all of the user's invoices.
+WITH applied AS MATERIALIZED (
+    SELECT e.invoice_id, abs(sum(e.amount_fils))::bigint AS applied_fils
+    FROM ledger_entries e WHERE e.transaction_id = @transaction_id
+    GROUP BY e.invoice_id
+)
+SELECT i.id, i.number, i.period_start, applied.applied_fils
+FROM applied JOIN invoices i ON i.id = applied.invoice_id
+WHERE (SELECT l.user_id FROM lines l WHERE l.subscription_id = i.subscription_id) = @user_id::uuid
 ORDER BY i.period_start;
