@@ -53,8 +53,15 @@ export function getDragHandle(page: Page, actionKey: ActionKey) {
   return page.getByRole('button', { name, exact: true });
 }
 
+/** The list ignores presses until it positions its rows absolutely, 100 ms after measuring them. */
+function waitUntilDraggable(page: Page, actionKey: ActionKey) {
+  const handle = getDragHandle(page, actionKey);
+  return page.locator('[style*="position: absolute"]', { has: handle }).waitFor();
+}
+
 /** Drags one action's row over another's and keeps the pointer down. */
 export async function dragActionOver(page: Page, sourceKey: ActionKey, targetKey: ActionKey) {
+  await waitUntilDraggable(page, sourceKey);
   await getDragHandle(page, sourceKey).hover();
   const target = (await getDragHandle(page, targetKey).boundingBox())!;
   await page.mouse.down();
