@@ -11,7 +11,7 @@ import (
 
 func (h *Handlers) ListCards(ctx context.Context, _ api.ListCardsRequestObject) (api.ListCardsResponseObject, error) {
 	cards, err := h.Payments.ListCards(ctx, getUserID(ctx))
-	return api.ListCards200JSONResponse(mapSlice(cards, toSavedCard)), err
+	return api.ListCards200JSONResponse(httpserver.MapSlice(cards, toSavedCard)), err
 }
 
 func (h *Handlers) SetDefaultCard(ctx context.Context, request api.SetDefaultCardRequestObject) (api.SetDefaultCardResponseObject, error) {

@@ -10,6 +10,7 @@ import (
 
 	"sila/server/api"
 	"sila/server/internal/catalog"
+	"sila/server/internal/httpserver"
 	"sila/server/internal/i18n"
 	"sila/server/internal/postgres"
 )
@@ -51,7 +52,7 @@ func toCatalogService(service postgres.Service) api.Service {
 		Description: api.LocalizedText{En: service.DescriptionEn, Ar: service.DescriptionAr},
 		PriceFils:   service.PriceFils,
 		Period:      api.ServicePeriod(service.Period),
-		LineTypes:   mapSlice(service.LineTypes, func(lineType string) api.LineType { return api.LineType(lineType) }),
+		LineTypes:   httpserver.MapSlice(service.LineTypes, func(lineType string) api.LineType { return api.LineType(lineType) }),
 		UnitKind:    convertEnum[api.UnitKind](service.UnitKind),
 		UnitAmount:  service.UnitAmount,
 		Keywords:    service.Keywords,
@@ -98,10 +99,10 @@ func toStore(store catalog.StoreSchedule) api.Store {
 		Phone:            store.Phone,
 		Lat:              store.Lat,
 		Lng:              store.Lng,
-		Facilities:       mapSlice(store.Facilities, func(facility string) api.Facility { return api.Facility(facility) }),
+		Facilities:       httpserver.MapSlice(store.Facilities, func(facility string) api.Facility { return api.Facility(facility) }),
 		UtcOffsetMinutes: store.UTCOffsetMinutes,
-		SpecialHours:     mapSlice(store.SpecialHours, toSpecialHours),
-		Hours: mapSlice(store.WeeklyHours, func(weekly catalog.WeeklyInterval) api.WeeklyHours {
+		SpecialHours:     httpserver.MapSlice(store.SpecialHours, toSpecialHours),
+		Hours: httpserver.MapSlice(store.WeeklyHours, func(weekly catalog.WeeklyInterval) api.WeeklyHours {
 			return api.WeeklyHours{Day: int(weekly.Day), Open: weekly.Open, Close: weekly.Close}
 		}),
 	}
@@ -112,7 +113,7 @@ func toSpecialHours(hours catalog.SpecialHours) api.SpecialHours {
 		StartDate: types.Date{Time: hours.StartDate},
 		EndDate:   types.Date{Time: hours.EndDate},
 		Label:     api.LocalizedText(hours.Label),
-		Intervals: mapSlice(hours.Intervals, func(interval catalog.Interval) api.OpeningInterval {
+		Intervals: httpserver.MapSlice(hours.Intervals, func(interval catalog.Interval) api.OpeningInterval {
 			return api.OpeningInterval{Open: interval.Open, Close: interval.Close}
 		}),
 	}

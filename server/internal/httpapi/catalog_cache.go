@@ -15,6 +15,7 @@ import (
 	"github.com/gin-gonic/gin"
 
 	"sila/server/internal/catalog"
+	"sila/server/internal/httpserver"
 )
 
 // catalogDocument is one catalog list, encoded once per catalog version.
@@ -45,7 +46,7 @@ func getCatalogResponse[Record, Item any](ctx context.Context, h *Handlers, list
 	if err != nil {
 		return catalogResponse{}, fmt.Errorf("list catalog records: %w", err)
 	}
-	document, err := encodeCatalogDocument(version, mapSlice(records, convert))
+	document, err := encodeCatalogDocument(version, httpserver.MapSlice(records, convert))
 	if err != nil {
 		return catalogResponse{}, fmt.Errorf("encode catalog records: %w", err)
 	}

@@ -12,15 +12,6 @@ import (
 // monthLayout formats the API's Month.
 const monthLayout = "2006-01"
 
-// mapSlice never returns nil, so an empty list is encoded as [].
-func mapSlice[From, To any](items []From, convert func(From) To) []To {
-	converted := make([]To, len(items))
-	for index, item := range items {
-		converted[index] = convert(item)
-	}
-	return converted
-}
-
 // convertEnum converts between the API's and the database's types of one optional enum.
 func convertEnum[To, From ~string](value *From) *To {
 	if value == nil {

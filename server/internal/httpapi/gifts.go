@@ -5,6 +5,7 @@ import (
 
 	"sila/server/api"
 	"sila/server/internal/gift"
+	"sila/server/internal/httpserver"
 	"sila/server/internal/paging"
 	"sila/server/internal/payment"
 	"sila/server/internal/postgres"
@@ -22,7 +23,7 @@ func (h *Handlers) ListGifts(ctx context.Context, request api.ListGiftsRequestOb
 		return nil, err
 	}
 	page, err := h.Gifts.ListGifts(ctx, getUserID(ctx), gift.Direction(request.Params.Direction), pageRequest)
-	return api.ListGifts200JSONResponse{Items: mapSlice(page.Items, toGift), NextCursor: page.NextCursor}, err
+	return api.ListGifts200JSONResponse{Items: httpserver.MapSlice(page.Items, toGift), NextCursor: page.NextCursor}, err
 }
 
 func (h *Handlers) AcceptGift(ctx context.Context, request api.AcceptGiftRequestObject) (api.AcceptGiftResponseObject, error) {

@@ -25,7 +25,7 @@ func (h *Handlers) ListTransactions(ctx context.Context, request api.ListTransac
 		Type: params.Type, Status: params.Status, LineID: params.LineID, From: params.From, To: params.To, Search: params.Search,
 	})
 	page, err := h.History.ListEntries(ctx, getUserID(ctx), filter, pageRequest)
-	return api.ListTransactions200JSONResponse{Items: mapSlice(page.Items, toTransaction), NextCursor: page.NextCursor}, err
+	return api.ListTransactions200JSONResponse{Items: httpserver.MapSlice(page.Items, toTransaction), NextCursor: page.NextCursor}, err
 }
 
 func (h *Handlers) GetTransactionSummary(ctx context.Context, request api.GetTransactionSummaryRequestObject) (api.GetTransactionSummaryResponseObject, error) {
@@ -34,7 +34,7 @@ func (h *Handlers) GetTransactionSummary(ctx context.Context, request api.GetTra
 		PaidFils:         summary.PaidFils,
 		FromBalanceFils:  summary.FromBalanceFils,
 		TransactionCount: summary.TransactionCount,
-		Months:           mapSlice(summary.Months, toMonthTotal),
+		Months:           httpserver.MapSlice(summary.Months, toMonthTotal),
 	}, err
 }
 
@@ -82,7 +82,7 @@ func toMonthTotal(month history.MonthTotal) api.MonthTotal {
 		PaidFils:         month.PaidFils,
 		FromBalanceFils:  month.FromBalanceFils,
 		TransactionCount: month.TransactionCount,
-		Types: mapSlice(month.Types, func(total history.TypeTotal) api.TypeTotal {
+		Types: httpserver.MapSlice(month.Types, func(total history.TypeTotal) api.TypeTotal {
 			return api.TypeTotal{Type: api.TransactionType(total.Type), PaidFils: total.PaidFils, FromBalanceFils: total.FromBalanceFils}
 		}),
 	}

@@ -6,14 +6,15 @@ import (
 	"github.com/samber/lo"
 
 	"sila/server/api"
+	"sila/server/internal/httpserver"
 )
 
 func (h *Handlers) GetHome(ctx context.Context, _ api.GetHomeRequestObject) (api.GetHomeResponseObject, error) {
 	summary, err := h.Home.GetSummary(ctx, getUserID(ctx))
 	response := api.GetHome200JSONResponse{
-		Lines:                   mapSlice(summary.Lines, toLine),
+		Lines:                   httpserver.MapSlice(summary.Lines, toLine),
 		TotalDueFils:            summary.TotalDueFils,
-		RecentTransactions:      mapSlice(summary.RecentEntries, toTransaction),
+		RecentTransactions:      httpserver.MapSlice(summary.RecentEntries, toTransaction),
 		UnreadNotificationCount: summary.UnreadNotificationCount,
 	}
 	if summary.ShortcutActionKeys != nil {

@@ -7,26 +7,27 @@ import (
 	"github.com/oapi-codegen/runtime/types"
 
 	"sila/server/api"
+	"sila/server/internal/httpserver"
 	"sila/server/internal/invoice"
 )
 
 func (h *Handlers) ListInvoices(ctx context.Context, request api.ListInvoicesRequestObject) (api.ListInvoicesResponseObject, error) {
 	summaries, err := h.Invoices.ListSummaries(ctx, getUserID(ctx), request.ID)
-	return api.ListInvoices200JSONResponse(mapSlice(summaries, toInvoice)), err
+	return api.ListInvoices200JSONResponse(httpserver.MapSlice(summaries, toInvoice)), err
 }
 
 func (h *Handlers) GetInvoice(ctx context.Context, request api.GetInvoiceRequestObject) (api.GetInvoiceResponseObject, error) {
 	detail, err := h.Invoices.GetDetail(ctx, getUserID(ctx), request.ID)
 	response := api.GetInvoice200JSONResponse{
 		Invoice:  toInvoice(detail.Summary),
-		Items:    mapSlice(detail.Items, toInvoiceItem),
-		Payments: mapSlice(detail.Payments, toInvoicePayment),
+		Items:    httpserver.MapSlice(detail.Items, toInvoiceItem),
+		Payments: httpserver.MapSlice(detail.Payments, toInvoicePayment),
 	}
 	if diff := detail.Diff; diff != nil {
 		response.Diff = &api.InvoiceDiff{
 			PreviousMonth:  diff.PreviousPeriodStart.Format(monthLayout),
 			DifferenceFils: diff.DifferenceFils,
-			Changes:        mapSlice(diff.Changes, toInvoiceItemChange),
+			Changes:        httpserver.MapSlice(diff.Changes, toInvoiceItemChange),
 		}
 	}
 	return response, err

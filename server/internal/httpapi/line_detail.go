@@ -7,6 +7,7 @@ import (
 	"github.com/oapi-codegen/runtime/types"
 
 	"sila/server/api"
+	"sila/server/internal/httpserver"
 	"sila/server/internal/line"
 	"sila/server/internal/postgres"
 )
@@ -14,10 +15,10 @@ import (
 func (h *Handlers) GetLineDetail(ctx context.Context, request api.GetLineDetailRequestObject) (api.GetLineDetailResponseObject, error) {
 	detail, err := h.Lines.GetDetail(ctx, getUserID(ctx), request.ID)
 	return api.GetLineDetail200JSONResponse{
-		PlanAllowances: mapSlice(detail.PlanAllowances, toAllowance),
-		Bundles:        mapSlice(detail.Bundles, toBundle),
-		DailyUsage:     mapSlice(detail.DailyUsage, toDailyUsage),
-		Services: mapSlice(detail.Services, func(row postgres.ListLineServicesRow) api.LineService {
+		PlanAllowances: httpserver.MapSlice(detail.PlanAllowances, toAllowance),
+		Bundles:        httpserver.MapSlice(detail.Bundles, toBundle),
+		DailyUsage:     httpserver.MapSlice(detail.DailyUsage, toDailyUsage),
+		Services: httpserver.MapSlice(detail.Services, func(row postgres.ListLineServicesRow) api.LineService {
 			return toLineService(request.ID, row)
 		}),
 	}, err

@@ -67,7 +67,7 @@ func toLine(summary line.Summary) api.Line {
 		PayLaterEligible: subscription.PayLaterEligible,
 		DataUsageRateMB:  summary.DataUsageRateMB,
 		LastSync:         summary.ReadAt,
-		Units: mapSlice(summary.Units, func(balance line.UnitBalance) api.UnitBalance {
+		Units: httpserver.MapSlice(summary.Units, func(balance line.UnitBalance) api.UnitBalance {
 			return api.UnitBalance{
 				LineID:    summary.Line.ID,
 				Kind:      api.UnitKind(balance.Kind),

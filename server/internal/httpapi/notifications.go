@@ -6,6 +6,7 @@ import (
 	"github.com/samber/lo"
 
 	"sila/server/api"
+	"sila/server/internal/httpserver"
 	"sila/server/internal/notification"
 	"sila/server/internal/paging"
 )
@@ -16,7 +17,7 @@ func (h *Handlers) ListNotifications(ctx context.Context, request api.ListNotifi
 		return nil, err
 	}
 	page, err := h.Notifications.ListEntries(ctx, getUserID(ctx), pageRequest)
-	return api.ListNotifications200JSONResponse{Items: mapSlice(page.Items, toNotification), NextCursor: page.NextCursor}, err
+	return api.ListNotifications200JSONResponse{Items: httpserver.MapSlice(page.Items, toNotification), NextCursor: page.NextCursor}, err
 }
 
 func (h *Handlers) MarkNotificationRead(ctx context.Context, request api.MarkNotificationReadRequestObject) (api.MarkNotificationReadResponseObject, error) {
@@ -29,13 +30,13 @@ func (h *Handlers) MarkAllNotificationsRead(ctx context.Context, _ api.MarkAllNo
 
 func (h *Handlers) GetNotificationPreferences(ctx context.Context, _ api.GetNotificationPreferencesRequestObject) (api.GetNotificationPreferencesResponseObject, error) {
 	names, err := h.Notifications.GetMutedCategories(ctx, getUserID(ctx))
-	categories := mapSlice(names, func(name string) api.NotificationCategory { return api.NotificationCategory(name) })
+	categories := httpserver.MapSlice(names, func(name string) api.NotificationCategory { return api.NotificationCategory(name) })
 	return api.GetNotificationPreferences200JSONResponse{MutedCategories: categories}, err
 }
 
 func (h *Handlers) SetNotificationPreferences(ctx context.Context, request api.SetNotificationPreferencesRequestObject) (api.SetNotificationPreferencesResponseObject, error) {
 	categories := lo.Uniq(request.Body.MutedCategories)
-	names := mapSlice(categories, func(category api.NotificationCategory) string { return string(category) })
+	names := httpserver.MapSlice(categories, func(category api.NotificationCategory) string { return string(category) })
 	err := h.Notifications.SetMutedCategories(ctx, getUserID(ctx), names)
 	return api.SetNotificationPreferences200JSONResponse{MutedCategories: categories}, err
 }

@@ -4,12 +4,13 @@ import (
 	"context"
 
 	"sila/server/api"
+	"sila/server/internal/httpserver"
 	"sila/server/internal/postgres"
 )
 
 func (h *Handlers) ListSessions(ctx context.Context, _ api.ListSessionsRequestObject) (api.ListSessionsResponseObject, error) {
 	sessions, err := h.Accounts.ListSessions(ctx, getUserID(ctx))
-	return api.ListSessions200JSONResponse(mapSlice(sessions, func(session postgres.Session) api.Session {
+	return api.ListSessions200JSONResponse(httpserver.MapSlice(sessions, func(session postgres.Session) api.Session {
 		return api.Session{
 			ID:         session.ID,
 			DeviceName: session.DeviceName,

@@ -5,19 +5,20 @@ import (
 	"slices"
 
 	"sila/server/api"
+	"sila/server/internal/httpserver"
 	"sila/server/internal/shortcut"
 )
 
 func (h *Handlers) SetShortcuts(ctx context.Context, request api.SetShortcutsRequestObject) (api.SetShortcutsResponseObject, error) {
 	shortcuts := request.Body.Shortcuts
 	slices.SortStableFunc(shortcuts, func(a, b api.Shortcut) int { return a.Position - b.Position })
-	actionKeys := mapSlice(shortcuts, func(item api.Shortcut) string { return item.ActionKey })
+	actionKeys := httpserver.MapSlice(shortcuts, func(item api.Shortcut) string { return item.ActionKey })
 	return api.SetShortcuts204Response{}, h.Shortcuts.SetActionKeys(ctx, getUserID(ctx), actionKeys)
 }
 
 func (h *Handlers) ListVoiceShortcuts(ctx context.Context, _ api.ListVoiceShortcutsRequestObject) (api.ListVoiceShortcutsResponseObject, error) {
 	templates, err := h.Shortcuts.ListTemplates(ctx, getUserID(ctx))
-	return api.ListVoiceShortcuts200JSONResponse(mapSlice(templates, toVoiceShortcut)), err
+	return api.ListVoiceShortcuts200JSONResponse(httpserver.MapSlice(templates, toVoiceShortcut)), err
 }
 
 func (h *Handlers) CreateVoiceShortcut(ctx context.Context, request api.CreateVoiceShortcutRequestObject) (api.CreateVoiceShortcutResponseObject, error) {

@@ -5,6 +5,7 @@ import (
 
 	"sila/server/api"
 	"sila/server/internal/history"
+	"sila/server/internal/httpserver"
 	"sila/server/internal/postgres"
 )
 
@@ -12,7 +13,7 @@ func (h *Handlers) GetTransaction(ctx context.Context, request api.GetTransactio
 	detail, err := h.History.GetDetail(ctx, getUserID(ctx), request.ID)
 	transaction := toTransaction(detail.Entry)
 	if len(detail.AppliedInvoices) > 0 {
-		transaction.AppliedInvoices = new(mapSlice(detail.AppliedInvoices, toAppliedInvoice))
+		transaction.AppliedInvoices = new(httpserver.MapSlice(detail.AppliedInvoices, toAppliedInvoice))
 	}
 	return api.GetTransaction200JSONResponse(transaction), err
 }

@@ -6,6 +6,7 @@ import (
 	"github.com/samber/lo"
 
 	"sila/server/internal/catalog"
+	"sila/server/internal/httpserver"
 	"sila/server/internal/i18n"
 	"sila/server/internal/postgres"
 )
@@ -94,7 +95,7 @@ func toGiftTariff(tariff GiftTariff) postgres.GiftTariff {
 func toStore(store Store) catalog.Store {
 	days := []Intervals{store.Sun, store.Mon, store.Tue, store.Wed, store.Thu, store.Fri, store.Sat}
 	return catalog.Store{
-		WeeklyHours: catalog.ToWeeklyHours(mapSlice(days, toIntervals)),
+		WeeklyHours: catalog.ToWeeklyHours(httpserver.MapSlice(days, toIntervals)),
 		Store: postgres.Store{
 			Code:       store.Code,
 			NameEn:     store.NameEn,
@@ -123,7 +124,7 @@ func toSpecialHours(entry SpecialHours) catalog.SpecialHours {
 }
 
 func toIntervals(intervals Intervals) []catalog.Interval {
-	return mapSlice(intervals, func(interval Interval) catalog.Interval {
+	return httpserver.MapSlice(intervals, func(interval Interval) catalog.Interval {
 		return catalog.Interval{Open: interval.Open, Close: interval.Close}
 	})
 }

@@ -6,6 +6,7 @@ import (
 	"io"
 	"strings"
 
+	"sila/server/internal/httpserver"
 	"sila/server/internal/i18n"
 	"sila/server/internal/invoice"
 	"sila/server/internal/postgres"
@@ -19,7 +20,7 @@ func (h *Handlers) SaveInvoice(ctx context.Context, request SaveInvoiceRequestOb
 		PeriodEnd:              request.Body.PeriodEnd.Time,
 		DueDate:                request.Body.DueDate.Time,
 		AmountFils:             request.Body.AmountFils,
-		Items:                  mapSlice(request.Body.Items, toInvoiceItem),
+		Items:                  httpserver.MapSlice(request.Body.Items, toInvoiceItem),
 	}
 	var saved postgres.Invoice
 	err := h.DB.RunInTransaction(ctx, func(tx *postgres.Tx) (err error) {

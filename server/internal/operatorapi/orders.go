@@ -3,12 +3,13 @@ package operatorapi
 import (
 	"context"
 
+	"sila/server/internal/httpserver"
 	"sila/server/internal/postgres"
 )
 
 func (h *Handlers) ListUnresolvedOrders(ctx context.Context, _ ListUnresolvedOrdersRequestObject) (ListUnresolvedOrdersResponseObject, error) {
 	transactions, err := h.Reports.ListUnresolvedOrders(ctx)
-	return ListUnresolvedOrders200JSONResponse(mapSlice(transactions, toTransaction)), err
+	return ListUnresolvedOrders200JSONResponse(httpserver.MapSlice(transactions, toTransaction)), err
 }
 
 func (h *Handlers) ResolveOrder(ctx context.Context, request ResolveOrderRequestObject) (ResolveOrderResponseObject, error) {

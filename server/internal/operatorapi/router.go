@@ -78,5 +78,5 @@ func selectEnglish(c *gin.Context) {
 
 // saveBatch gives a request the transaction that the importer gives a whole file.
 func saveBatch[Item, Record any](ctx context.Context, db *postgres.Database, items []Item, convert func(Item) Record, save func(context.Context, *postgres.Tx, []Record) error) error {
-	return db.RunInTransaction(ctx, func(tx *postgres.Tx) error { return save(ctx, tx, mapSlice(items, convert)) })
+	return db.RunInTransaction(ctx, func(tx *postgres.Tx) error { return save(ctx, tx, httpserver.MapSlice(items, convert)) })
 }

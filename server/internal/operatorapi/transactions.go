@@ -6,6 +6,7 @@ import (
 	"regexp"
 	"strings"
 
+	"sila/server/internal/httpserver"
 	"sila/server/internal/paging"
 	"sila/server/internal/postgres"
 	"sila/server/internal/reporting"
@@ -27,8 +28,8 @@ func (h *Handlers) GetSettlementReport(ctx context.Context, request GetSettlemen
 	}
 	report, err := h.Reports.GetSettlementReport(ctx, request.Date.Time, pageRequest)
 	return GetSettlementReport200JSONResponse{
-		Totals:       mapSlice(report.Totals, toSettlementTotal),
-		Transactions: mapSlice(report.Page.Items, toTransaction),
+		Totals:       httpserver.MapSlice(report.Totals, toSettlementTotal),
+		Transactions: httpserver.MapSlice(report.Page.Items, toTransaction),
 		NextCursor:   report.Page.NextCursor,
 	}, err
 }

@@ -5,12 +5,13 @@ import (
 
 	"github.com/samber/lo"
 
+	"sila/server/internal/httpserver"
 	"sila/server/internal/postgres"
 	"sila/server/internal/usage"
 )
 
 func (h *Handlers) RecordUsageEvents(ctx context.Context, request RecordUsageEventsRequestObject) (RecordUsageEventsResponseObject, error) {
-	batch := mapSlice(*request.Body, toUsageEvent)
+	batch := httpserver.MapSlice(*request.Body, toUsageEvent)
 	results, err := h.Usage.RecordEvents(ctx, batch)
 	return RecordUsageEvents200JSONResponse(lo.Map(results, func(result usage.Result, index int) UsageResult {
 		return UsageResult{ExternalEventID: batch[index].ExternalID, Result: UsageResultResult(result)}
