@@ -7,6 +7,7 @@ import { getLineName } from '@/components/lines/lineLabels';
 import {
   describeCounterpart,
   describePaymentMethod,
+  getBalanceDirection,
   getDisplayStatus,
   getTransactionTitle,
   STATUS_ICONS,
@@ -16,8 +17,8 @@ import type { Line, Transaction, TransactionSummary } from '@/data/api/schema';
 import { lightColors } from '@/design-system/colors';
 import type { DateRange } from '@/domain/history/periods';
 import { formatMsisdn } from '@/domain/lines/msisdn';
-import { formatFils } from '@/domain/money/amount';
-import { joinParts } from '@/domain/text/bidi';
+import { formatFils, formatSignedFils } from '@/domain/money/amount';
+import { isolateLtr, joinParts } from '@/domain/text/bidi';
 import { groupThousands } from '@/domain/text/digits';
 import { markup, type Markup } from '@/domain/text/markup';
 import { t } from '@/i18n';
@@ -107,6 +108,16 @@ function renderTransactionRow(transaction: Transaction, lines: Line[]): Markup {
       <td style="color: ${lightColors[STATUS_ICONS[status].tone]}">
         ${t(`transactions.statuses.${status}`)}
       </td>
-      <td class="value">${formatFils(transaction.amountFils + transaction.feeFils)}</td>
+      <td class="value">${renderAmount(transaction)}</td>
     </tr>`;
+}
+
+function renderAmount(transaction: Transaction): Markup | string {
+  const totalFils = transaction.amountFils + transaction.feeFils;
+  if (transaction.status === 'failed') {
+    return markup`<s class="secondary">${formatFils(totalFils)}</s>`;
+  }
+  const direction = getBalanceDirection(transaction);
+  if (direction === 0) return formatFils(totalFils);
+  return isolateLtr(formatSignedFils(direction * totalFils));
 }

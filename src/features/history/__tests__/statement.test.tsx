@@ -31,6 +31,21 @@ it('lists every page in the PDF', async () => {
   expect(html.match(/SL-[\w-]+/g)).toEqual(['SL-3333-3333', 'SL-2222-2222']);
 });
 
+it.each([
+  ['a recharge with a plus', { type: 'recharge' }, '\u2066+5.000\u2069'],
+  ['a renewal with a minus', { type: 'renewal', method: 'balance' }, '\u2066−5.000\u2069'],
+  ['a bill paid by card without a sign', { type: 'bill_payment' }, '<td class="value">5.000</td>'],
+  ['a failed payment struck through', { status: 'failed' }, '<s class="secondary">5.000</s>'],
+] as const)('prints %s in the PDF', async (_, overrides, expected) => {
+  const server = createHistoryServer();
+  server.setResponse('get', '/v1/transactions', () => ({ items: [buildTransaction(overrides)] }));
+  const { device } = await renderStatementSheet(server);
+
+  await pressButton('Share statement');
+
+  expect(jest.mocked(device.documents.shareAsPdf).mock.lastCall![0].html).toContain(expected);
+});
+
 it('escapes a nickname in the PDF', async () => {
   const server = createHistoryServer();
   server.setResponse('get', '/v1/home', () =>
