@@ -1,11 +1,12 @@
 import { useState } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions, View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { TitleBar } from '@/components/TitleBar';
 import type { Store } from '@/data/api/schema';
 import { Row } from '@/design-system/layout';
 import { SCREEN_PADDING } from '@/design-system/metrics';
+import { useColors } from '@/design-system/useColors';
 import { useDevice } from '@/device/adapters';
 import { TILE_MANIFEST } from '@/device/map';
 import { fitCamera } from '@/domain/stores/camera';
@@ -21,24 +22,13 @@ const MAP_HEIGHT_RATIO = 0.22;
 export function StoreDetailHeader({ store, now }: { store: Store; now: Date }) {
   const { map } = useDevice();
   const { position } = useUserLocation();
-  const { width, height: windowHeight } = useWindowDimensions();
-  const topInset = Math.max(useSafeAreaInsets().top, 8);
   const [isMapShown, setIsMapShown] = useState(() => map.isAvailable());
+  const { viewport, style } = useHeaderLayout(isMapShown);
 
-  const height = topInset + Math.round(windowHeight * MAP_HEIGHT_RATIO);
-  const viewport = { width, height, topInset, bottomInset: 0 };
   const status = getOpeningStatus(store, now);
   const storeMarker = buildStoreMarker({ store, status }, { isSelected: true });
   return (
-    <View
-      style={{
-        height: isMapShown ? height : undefined,
-        justifyContent: 'space-between',
-        paddingTop: topInset + 8,
-        paddingBottom: 6,
-        paddingHorizontal: SCREEN_PADDING,
-      }}
-    >
+    <View style={style}>
       {isMapShown && (
         <ThemedMap
           isStatic
@@ -56,4 +46,29 @@ export function StoreDetailHeader({ store, now }: { store: Store; now: Date }) {
       )}
     </View>
   );
+}
+
+export function StoreDetailHeaderSkeleton() {
+  const isMapShown = useDevice().map.isAvailable();
+  const { style } = useHeaderLayout(isMapShown);
+  const backgroundColor = useColors().surfaceElevated;
+  return (
+    <View style={[style, isMapShown && { backgroundColor }]}>
+      <TitleBar />
+    </View>
+  );
+}
+
+function useHeaderLayout(isMapShown: boolean) {
+  const { width, height: windowHeight } = useWindowDimensions();
+  const topInset = Math.max(useSafeAreaInsets().top, 8);
+  const height = topInset + Math.round(windowHeight * MAP_HEIGHT_RATIO);
+  const style: ViewStyle = {
+    height: isMapShown ? height : undefined,
+    justifyContent: 'space-between',
+    paddingTop: topInset + 8,
+    paddingBottom: 6,
+    paddingHorizontal: SCREEN_PADDING,
+  };
+  return { viewport: { width, height, topInset, bottomInset: 0 }, style };
 }

@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native-unistyles';
 
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
-import { QueryContent } from '@/components/QueryContent';
+import { ErrorState } from '@/components/ErrorState';
 import { ScreenLayout } from '@/components/ScreenLayout';
 import { SkeletonBlock } from '@/components/SkeletonBlock';
 import { StaleBanner } from '@/components/StaleBanner';
@@ -21,7 +21,7 @@ import { localizeText, t } from '@/i18n';
 import { FacilityList } from '../components/FacilityList';
 import { OpeningHours } from '../components/OpeningHours';
 import { CopyAddressButton, StoreActions } from '../components/StoreActions';
-import { StoreDetailHeader } from '../components/StoreDetailHeader';
+import { StoreDetailHeader, StoreDetailHeaderSkeleton } from '../components/StoreDetailHeader';
 import { StoreStatusText } from '../components/StoreStatusText';
 import { useStatusTime } from '../hooks/useStatusTime';
 import { useUserLocation } from '../hooks/useUserLocation';
@@ -34,11 +34,10 @@ export function StoreDetailScreen() {
   if (store) return <StoreDetail store={store} />;
 
   // A link can name a store that is newer than the cached list.
+  if (query.isPending || query.isFetching) return <StoreSkeleton />;
   return (
     <ScreenLayout header={<TitleBar />}>
-      <QueryContent query={query} skeleton={<StoreSkeleton />}>
-        {() => (query.isFetching ? <StoreSkeleton /> : <StoreNotFound />)}
-      </QueryContent>
+      {query.data ? <StoreNotFound /> : <ErrorState error={query.error} onRetry={query.refetch} />}
     </ScreenLayout>
   );
 }
@@ -77,13 +76,16 @@ function StoreDetail({ store }: { store: Store }) {
 
 function StoreSkeleton() {
   return (
-    <Column accessible role="progressbar" aria-label={t('common.loading')} gap={CARD_GAP}>
-      <SkeletonBlock height={128} radius={RADII.card} />
-      <SkeletonBlock height={36} width="60%" />
-      <SkeletonBlock height={32} width="80%" />
-      <SkeletonBlock height={MIN_TOUCH_SIZE} radius={RADII.full} />
-      <SkeletonBlock height={280} radius={RADII.card} />
-    </Column>
+    <View style={styles.screen}>
+      <StoreDetailHeaderSkeleton />
+      <View accessible role="progressbar" aria-label={t('common.loading')} style={styles.content}>
+        <SkeletonBlock height={38} width="60%" />
+        <SkeletonBlock height={36} width="80%" />
+        <SkeletonBlock height={MIN_TOUCH_SIZE} radius={RADII.full} />
+        <SkeletonBlock height={22} width="35%" />
+        <SkeletonBlock height={240} radius={RADII.card} />
+      </View>
+    </View>
   );
 }
 
