@@ -125,7 +125,7 @@ export const bills = {
     allPaidTitle: 'جميع الفواتير مدفوعة',
     allPaidMessage: 'لا يوجد مبلغ مستحق على أي من خطوطك.',
     partlyPaidTitle: 'تم دفع {{paid}} من {{total}}',
-    nonePaidTitle: 'لم يتم الدفع بعد',
+    nonePaidTitle: 'لم تتأكد أي دفعة',
     receiptHint: 'اضغط على الخط لعرض إيصاله.',
     retryHint: 'اضغط على الخط لمتابعة دفعته أو للدفع بطريقة أخرى.',
     notPaid: 'لم تُدفع',

@@ -113,7 +113,7 @@ export const bills = {
     allPaidTitle: 'All bills are paid',
     allPaidMessage: 'Nothing is due on any of your lines.',
     partlyPaidTitle: '{{paid}} of {{total}} paid',
-    nonePaidTitle: 'Not paid yet',
+    nonePaidTitle: 'No payment confirmed',
     receiptHint: 'Tap a line for its receipt.',
     retryHint: 'Tap a line to check on it or to pay another way.',
     notPaid: 'Not paid',
