@@ -69,13 +69,15 @@ test('list and filters', async ({ page }) => {
   await captureScreen(page, 'stores-list-denied', { isMainScreen: true });
   await tapButton(page, t('stores.filters.title'));
   const sheet = page.getByRole('dialog');
+  const showButton = sheet.getByRole('button').last();
+  // A click before the sheet has opened or grown would scroll its container.
+  await expect(showButton).toBeInViewport({ ratio: 1 });
   await sheet.getByRole('checkbox', { name: t('stores.facilities.device_repair') }).click();
   await sheet.getByRole('tab', { name: t('stores.filters.later') }).click();
-  // A click before the sheet has grown would scroll its container.
-  await expect(sheet.getByRole('button').last()).toBeInViewport({ ratio: 1 });
+  await expect(showButton).toBeInViewport({ ratio: 1 });
   await sheet.getByRole('radio').nth(1).click();
   await captureScreen(page, 'stores-filters', { isMainScreen: true });
-  await sheet.getByRole('button').last().click();
+  await showButton.click();
   await captureScreen(page, 'stores-filtered');
 });
 
