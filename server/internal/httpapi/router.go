@@ -66,9 +66,14 @@ type Handlers struct {
 	catalogDocuments sync.Map // A catalogDocument by route.
 }
 
+// The document is parsed once, because the tests create a router each.
+var loadContract = sync.OnceValues(func() (*httpserver.Contract, error) {
+	return httpserver.LoadContract(api.AppDocument)
+})
+
 // NewRouter returns the HTTP handler of the app API.
 func NewRouter(h *Handlers) (http.Handler, error) {
-	contract, err := httpserver.LoadContract(api.AppDocument)
+	contract, err := loadContract()
 	if err != nil {
 		return nil, err
 	}

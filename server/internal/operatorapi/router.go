@@ -7,6 +7,7 @@ import (
 	"net/http"
 	"slices"
 	"strings"
+	"sync"
 
 	"github.com/gin-gonic/gin"
 
@@ -39,9 +40,14 @@ type Handlers struct {
 	Metrics  http.Handler
 }
 
+// The document is parsed once, because the tests create a router each.
+var loadContract = sync.OnceValues(func() (*httpserver.Contract, error) {
+	return httpserver.LoadContract(api.OperatorDocument)
+})
+
 // NewRouter returns the HTTP handler of the operator API.
 func NewRouter(h *Handlers) (http.Handler, error) {
-	contract, err := httpserver.LoadContract(api.OperatorDocument)
+	contract, err := loadContract()
 	if err != nil {
 		return nil, err
 	}
