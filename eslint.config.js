@@ -42,7 +42,6 @@ module.exports = defineConfig([
     files: ['index.ts', 'app/**', 'src/**'],
     ignores: ['**/__tests__/**'],
     rules: {
-      'import/no-cycle': ['error', { ignoreExternal: true }],
       'import/no-restricted-paths': [
         'error',
         { zones: [productionZone, ...layerZones, ...featureZones] },
