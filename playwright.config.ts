@@ -38,7 +38,8 @@ export default defineConfig({
     },
   ],
   webServer: {
-    command: `go -C server run ./dev -reset -port=${API_PORT} -database=sila_e2e_${API_PORT} -preview-directory=../dev/preview/dist`,
+    // Nothing reads this server's race reports, so -race in GOFLAGS would only slow it.
+    command: `go -C server run -race=false ./dev -reset -port=${API_PORT} -database=sila_e2e_${API_PORT} -preview-directory=../dev/preview/dist`,
     url: `${API_URL}/readyz`,
     timeout: 600_000,
     gracefulShutdown: { signal: 'SIGINT', timeout: 5000 },
