@@ -1,6 +1,6 @@
 version: '2'
 run:
-  build-tags: [bench, faults, integration]
+  build-tags: [bench, faults, integration, nomsgpack]
   allow-parallel-runners: true
 linters:
   enable: [bodyclose, depguard, errorlint, gocritic, nilerr, revive, unconvert, usetesting]
