@@ -6,7 +6,7 @@ import { API_PORT, API_URL, PREVIEW_URL } from './e2e/support/urls';
 export default defineConfig({
   testDir: 'e2e',
   fullyParallel: true,
-  workers: 2,
+  workers: 3, // Tests wait for timers and the server, so two workers do not fill two cores.
   timeout: 120_000,
   expect: { timeout: 20_000 },
   reporter: 'list',
@@ -15,11 +15,6 @@ export default defineConfig({
     viewport: { width: 390, height: 844 },
     actionTimeout: 20_000,
     contextOptions: { reducedMotion: 'reduce' },
-    // Without a sensor, the biometric login offer does not cover Home.
-    storageState: {
-      cookies: [],
-      origins: [{ origin: PREVIEW_URL, localStorage: [{ name: 'biometrics', value: 'none' }] }],
-    },
     launchOptions: {
       executablePath: findChromium(),
       args: ['--disable-gpu', '--font-render-hinting=none'],

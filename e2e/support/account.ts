@@ -5,9 +5,9 @@ import type { Subscriber } from './control';
 import { tapButton } from './steps';
 import { API_URL } from './urls';
 
-/** Gives the preview a biometric sensor, which the tests' default storage state removes. */
+/** Gives the preview a biometric sensor, which the `page` fixture removes by default. */
 export function addBiometricSensor(page: Page) {
-  return page.addInitScript(() => localStorage.removeItem('biometrics'));
+  return page.addInitScript(() => localStorage.setItem('biometrics', 'faceId'));
 }
 
 export async function acceptBiometricOffer(page: Page) {

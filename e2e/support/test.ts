@@ -9,6 +9,10 @@ const BROWSER_NETWORK_LOG = /^(Failed to load resource|WebSocket connection to)/
 export const test = base.extend({
   async page({ page, locale }, runTest) {
     setLanguage(locale === 'ar-JO' ? 'ar' : 'en');
+    // Without a sensor, the biometric login offer does not cover Home.
+    await page.addInitScript(
+      () => window.parent === window && (localStorage.biometrics ??= 'none'),
+    );
     if (locale === 'ar-JO') {
       await page.addInitScript(
         () => window.parent === window && (localStorage.direction ??= 'rtl'),
