@@ -59,6 +59,14 @@ describe('the inbox', () => {
 
     expect(screen.getByRole('button', { name: /Debt due.*Work/ })).toBeOnTheScreen();
   });
+
+  it('allows no line break inside a payment reference', async () => {
+    const body = { en: 'Reference SL-7K2M-9QX4', ar: 'الرقم المرجعي SL-7K2M-9QX4' };
+
+    await renderApp({ path: '/notifications', server: createServer({ body }) });
+
+    expect(screen.getByText('Reference SL-\u20607K2M-\u20609QX4')).toBeOnTheScreen();
+  });
 });
 
 describe('preferences', () => {

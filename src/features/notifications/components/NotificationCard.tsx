@@ -48,7 +48,7 @@ export function NotificationCard({ notification }: { notification: Notification 
               {isUnread && <View style={styles.unreadDot} />}
             </Row>
             <SupportingText color={isUnread ? 'onSurface' : 'onSurfaceVariant'}>
-              {body}
+              {preventCodeWrapping(body)}
             </SupportingText>
             <SupportingText variant="caption" style={{ marginTop: 4 }}>
               {caption}
@@ -58,6 +58,11 @@ export function NotificationCard({ notification }: { notification: Notification 
       </Card>
     </Touchable>
   );
+}
+
+/** Puts a word joiner after each hyphen of a code such as SL-7K2M-9QX4, so it stays on one line. */
+function preventCodeWrapping(text: string) {
+  return text.replace(/-(?=[A-Z\d])/g, '-\u2060');
 }
 
 const styles = StyleSheet.create(theme => ({
