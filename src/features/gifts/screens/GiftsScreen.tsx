@@ -48,7 +48,7 @@ function GiftsContent({ activeLine }: { activeLine: Line }) {
     <ScreenLayout header={header} onRefresh={giftsQuery.refetch}>
       <StaleBanner query={giftsQuery} />
       {/* The form stays mounted, so that switching tabs keeps its input. */}
-      <Column gap={CARD_GAP} style={{ display: isReceivedTab ? 'none' : 'flex' }}>
+      <Column gap={CARD_GAP} style={{ flexGrow: 1, display: isReceivedTab ? 'none' : 'flex' }}>
         <SendTab activeLine={activeLine} params={params} />
       </Column>
       {isReceivedTab && (
