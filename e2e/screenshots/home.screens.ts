@@ -31,6 +31,8 @@ test('edit line', async ({ page }) => {
     await createSubscriber([{}, { nickname: 'Work', planCode: PLANS.postpaid }]),
     '/lines',
   );
+  await getVisibleText(page, 'Work').waitFor();
+  await captureScreen(page, 'lines');
   await tapButton(page, t('lines.options', { name: 'Work' }));
   await captureScreen(page, 'line-rename');
   await tapButton(page, t('lines.remove'));

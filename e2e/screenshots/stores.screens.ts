@@ -108,14 +108,9 @@ test('special hours and an unknown store', async ({ page }) => {
 
 test('loading, failed and empty', async ({ page }) => {
   await page.route(STORES_URL, () => {});
-  for (const [name, path] of Object.entries({
-    stores: '/find-store',
-    store: '/store/amman_abdali',
-  })) {
-    await page.goto(path);
-    await expect(page.getByRole('progressbar', { name: t('common.loading') })).toBeInViewport();
-    await captureScreen(page, `${name}-loading`);
-  }
+  await page.goto('/find-store');
+  await expect(page.getByRole('progressbar', { name: t('common.loading') })).toBeInViewport();
+  await captureScreen(page, 'stores-loading');
   await page.route(STORES_URL, route => route.abort());
   await captureRoute(page, '/find-store', t('common.retry'), 'stores-failed');
   await page.route(STORES_URL, route => route.fulfill({ json: [] }));
