@@ -58,7 +58,13 @@ func RecreateDatabase(ctx context.Context, server *pgx.Conn, databaseName string
 
 // DropDatabase drops the database if it exists, and ends its connections.
 func DropDatabase(ctx context.Context, server *pgx.Conn, databaseName string) error {
-	_, err := server.Exec(ctx, "DROP DATABASE IF EXISTS "+pgx.Identifier{databaseName}.Sanitize()+" WITH (FORCE)")
+	// WITH (FORCE) fails for an unprivileged role while autovacuum runs. A plain DROP stops autovacuum.
+	const terminateClients = `SELECT pg_terminate_backend(pid) FROM pg_stat_activity
+		WHERE datname = $1 AND backend_type = 'client backend'`
+	if _, err := server.Exec(ctx, terminateClients, databaseName); err != nil {
+		return err
+	}
+	_, err := server.Exec(ctx, "DROP DATABASE IF EXISTS "+pgx.Identifier{databaseName}.Sanitize())
 	return err
 }
 
