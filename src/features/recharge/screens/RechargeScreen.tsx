@@ -4,11 +4,14 @@ import { useController, useForm } from 'react-hook-form';
 import { AmountField } from '@/components/AmountField';
 import { useAmountMask } from '@/components/AmountText';
 import { Button } from '@/components/Button';
+import { ErrorState } from '@/components/ErrorState';
 import { ScreenLayout } from '@/components/ScreenLayout';
+import { SkeletonBlock, SkeletonList } from '@/components/SkeletonBlock';
 import { TitleBar } from '@/components/TitleBar';
 import { useActiveLine } from '@/data/activeLine';
 import type { Line } from '@/data/api/schema';
-import { useLines } from '@/data/queries/home';
+import { useHomeQuery, useLines } from '@/data/queries/home';
+import { RADII } from '@/design-system/metrics';
 import { isBilled } from '@/domain/lines/lineType';
 import { parseMsisdn } from '@/domain/lines/msisdn';
 import { formatFilsForInput } from '@/domain/money/amount';
@@ -32,6 +35,21 @@ const amountSchema = createAmountSchema(RECHARGE_LIMITS);
 
 /** The route's `amount` (JOD), `to` (a number) and `method=voucher` fill the form. */
 export function RechargeScreen() {
+  const homeQuery = useHomeQuery();
+  if (homeQuery.data) return <RechargeForm />;
+
+  return (
+    <ScreenLayout header={<Header />}>
+      {homeQuery.error ? (
+        <ErrorState error={homeQuery.error} onRetry={homeQuery.refetch} />
+      ) : (
+        <RechargeSkeleton />
+      )}
+    </ScreenLayout>
+  );
+}
+
+function RechargeForm() {
   const params = useLocalSearchParams<{ amount?: string; to?: string; method?: string }>();
   const lines = useLines();
   const activeLine = useActiveLine();
@@ -61,7 +79,7 @@ export function RechargeScreen() {
 
   return (
     <ScreenLayout
-      header={<TitleBar kind="close" title={t('recharge.title')} />}
+      header={<Header />}
       footer={
         <Button
           label={source.isVoucher ? t('recharge.redeem') : getPayLabel(amountFils)}
@@ -87,6 +105,21 @@ export function RechargeScreen() {
       )}
       <PaymentSourceField source={source} acceptsVoucher />
     </ScreenLayout>
+  );
+}
+
+function Header() {
+  return <TitleBar kind="close" title={t('recharge.title')} />;
+}
+
+function RechargeSkeleton() {
+  return (
+    <>
+      <SkeletonList rowCount={1} />
+      <SkeletonBlock height={160} radius={RADII.card} />
+      <SkeletonBlock width={72} height={22} />
+      <SkeletonList rowCount={3} />
+    </>
   );
 }
 
